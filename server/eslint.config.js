@@ -1,0 +1,31 @@
+import eslint from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+export default defineConfig(
+    globalIgnores(['dist']),
+    eslint.configs.recommended,
+    tseslint.configs.recommendedTypeChecked,
+    {
+        languageOptions: {
+            parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+        },
+        rules: {
+            '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
+        },
+    },
+    {
+        files: ['src/**'],
+        ignores: ['**/__tests__/**'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                { patterns: ['**/dev/**', '**/testing/**', '**/benchmarks/**'] },
+            ],
+        },
+    },
+    {
+        files: ['**/__tests__/**', '*.config.*'],
+        extends: [tseslint.configs.disableTypeChecked],
+    }
+);
