@@ -25,7 +25,11 @@ export default defineConfig(
         },
     },
     {
-        files: ['**/__tests__/**', '*.config.*'],
+        files: ['dev/store/public/*.js'],
+        languageOptions: { globals: { document: 'readonly', window: 'readonly' } },
+    },
+    {
+        files: ['**/__tests__/**', '**/*.js', '*.config.ts'],
         extends: [tseslint.configs.disableTypeChecked],
     }
 );

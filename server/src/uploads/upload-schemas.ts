@@ -13,3 +13,4 @@ export const uploadParamsSchema = z.object({ uploadKey: z.guid() });
 export const uploadQuerySchema = z.object({ expires: z.string(), signature: z.string() });
 
 export type CreateUploadResponse = z.infer<typeof createUploadResponseSchema>;
+export type UploadQuery = z.infer<typeof uploadQuerySchema>;

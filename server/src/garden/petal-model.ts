@@ -1,0 +1,13 @@
+import { DataTypes, type InferAttributes, type Model, type Sequelize } from 'sequelize';
+
+interface Petal extends Model<InferAttributes<Petal>> {
+    deviceHash: string;
+    localDate: string;
+}
+
+export function definePetalModel(sequelize: Sequelize) {
+    return sequelize.define<Petal>('petal', {
+        deviceHash: { type: DataTypes.TEXT, primaryKey: true },
+        localDate: { type: DataTypes.DATEONLY, primaryKey: true },
+    });
+}

@@ -1,0 +1,7 @@
+import express from 'express';
+
+const MAX_BODY_SIZE = '16kb';
+
+export const parseJsonBody = express.json({ limit: MAX_BODY_SIZE });
+
+export const parseRawBody = express.raw({ limit: MAX_BODY_SIZE, type: () => true });

@@ -1,0 +1,16 @@
+import { type DestinationStream, type Logger, pino } from 'pino';
+
+import type { Config } from './config.js';
+
+export function createLogger(level: Config['LOG_LEVEL'], destination?: DestinationStream): Logger {
+    return pino(
+        {
+            level,
+            // The default serializer copies every property, including a query's SQL and values.
+            serializers: {
+                err: ({ name, message, stack }: Error) => ({ type: name, message, stack }),
+            },
+        },
+        destination
+    );
+}
