@@ -1,0 +1,3 @@
+export function PuzzleNavigator() {
+    return null;
+}

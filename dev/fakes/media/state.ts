@@ -1,0 +1,3 @@
+export type FakeMediaState = Record<never, never>;
+
+export const initialMediaState: FakeMediaState = {};

@@ -1,0 +1,3 @@
+export type FakeOrderingState = Record<never, never>;
+
+export const initialOrderingState: FakeOrderingState = {};

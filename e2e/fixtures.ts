@@ -1,0 +1,33 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+export { expect };
+
+/** Fails each test during which the page throws. */
+export const test = baseTest.extend({
+    page: async ({ page }, use) => {
+        const errorMessages = [];
+        page.on('pageerror', (error) => errorMessages.push(error.message));
+        await use(page);
+        expect(errorMessages).toEqual([]);
+    },
+});
+
+export async function openScenario(page, scenario = 'default') {
+    await page.goto(`/?scenario=${scenario}`);
+    // The first request also builds the bundle.
+    await page.getByRole('heading').first().waitFor({ timeout: 100_000 });
+}
+
+export async function pressButton(page, name) {
+    await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function openDrawerScreen(page, name) {
+    await pressButton(page, 'Open menu');
+    await page.getByRole('link', { name, exact: true }).click();
+}
+
+/** Changes the fake device while the app runs. */
+export async function updateDevice(page, state) {
+    await page.evaluate((newState) => globalThis.fakeDevice.setState(newState), state);
+}

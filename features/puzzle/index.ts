@@ -1,0 +1,3 @@
+export function PuzzleMenuEntry(_props: { assetId: string; onNavigate: () => void }) {
+    return null;
+}

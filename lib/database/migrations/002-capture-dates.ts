@@ -1,0 +1,1 @@
+export const createCaptureDates = 'SELECT 1';

@@ -1,0 +1,1 @@
+export const createPuzzleOrders = 'SELECT 1';

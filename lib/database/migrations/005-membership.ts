@@ -1,0 +1,1 @@
+export const createMembership = 'SELECT 1';

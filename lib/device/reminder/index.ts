@@ -1,0 +1,5 @@
+import type { ReminderServices } from '@/lib/services/reminder-services';
+
+export function createReminderServices(): ReminderServices {
+    return {};
+}

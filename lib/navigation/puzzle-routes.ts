@@ -1,0 +1,3 @@
+export type PuzzleRoutes = {
+    PuzzleSize: { assetId: string };
+};

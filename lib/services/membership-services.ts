@@ -1,0 +1,1 @@
+export type MembershipServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type OrderingServices = Record<never, never>;

@@ -1,0 +1,22 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default
+);
+// FlashList measures its views natively; these sizes describe a 390×844 phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+    const viewport = { x: 0, y: 0, width: 390, height: 844 };
+    return {
+        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+        measureParentSize: () => viewport,
+        measureFirstChildLayout: () => viewport,
+        measureItemLayout: () => ({ ...viewport, height: 300 }),
+    };
+});
+require('react-native-reanimated').setUpTests();
+
+const { Dimensions } = require('react-native');
+const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
