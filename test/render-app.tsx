@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { App } from '@/app/app';
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
@@ -65,7 +65,9 @@ export function pressButton(name) {
 export async function openDrawerScreen(name) {
     await pressButton('Open menu');
     // The drawer reveals itself through animated props, which never reach the test renderer.
-    await pressElement(screen.getByRole('link', { name, includeHiddenElements: true }));
+    const options = { includeHiddenElements: true };
+    const links = screen.getAllByRole('link', options);
+    await pressElement(links.find((link) => within(link).queryByText(name, options)));
 }
 
 export async function updateDevice(device, state) {
