@@ -8,3 +8,5 @@ export function HiddenMemoriesScreen() {
         createElement(DrawerHeader, { title: 'HiddenMemoriesScreen' })
     );
 }
+export { loadHiddenFilter } from './hidden-repository';
+export { useHiddenCount, useHiddenRevision } from './hooks/use-hidden-entries';
