@@ -1,3 +1,4 @@
 export function PuzzleMenuEntry(_props: { assetId: string; onNavigate: () => void }) {
     return null;
 }
+export { useOrderingAvailability } from './hooks/use-ordering-availability';
