@@ -11,4 +11,5 @@ export function PermissionScreen() {
 export function LimitedAccessBanner() {
     return null;
 }
+export { useChangeSelection } from './hooks/use-change-selection';
 export { hasLibraryAccess, photoAccessQuery, usePhotoAccess } from './hooks/use-photo-access';

@@ -8,3 +8,6 @@ export function StreakScreen() {
         createElement(DrawerHeader, { title: 'StreakScreen' })
     );
 }
+export { useStreak, useViewLog } from './hooks/use-view-log';
+export { useViewLogFailure } from './hooks/use-view-log-failure';
+export { useCompleteDay, useMarkViewed, useRecordVisit } from './hooks/use-view-log-writes';
