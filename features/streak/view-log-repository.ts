@@ -1,5 +1,6 @@
 import type { Database } from '@/lib/database/database';
 import type { LocalDate } from '@/lib/dates/local-date';
+import type { LocalMonth } from '@/lib/dates/local-month';
 import type { Visit } from './streak-rules';
 
 export interface ViewLog {
@@ -7,6 +8,8 @@ export interface ViewLog {
     hasViewedItem: boolean;
     isCompleted: boolean;
 }
+
+export type DayStatus = 'visited' | 'completed';
 
 /** Keeps the first visit of each date, and adds `assetId` to that date's viewed items once. */
 export async function saveVisit(
@@ -65,4 +68,17 @@ export function listVisits(database: Database): Promise<Visit[]> {
          FROM view_log ORDER BY local_date`,
         []
     );
+}
+
+/** Returns the status of each visited date in `month`. */
+export async function getMonthStatuses(
+    database: Database,
+    month: LocalMonth
+): Promise<Record<LocalDate, DayStatus>> {
+    const rows = await database.getAllAsync<{ localDate: LocalDate; status: DayStatus }>(
+        `SELECT local_date AS localDate, iif(completed_at IS NULL, 'visited', 'completed') AS status
+         FROM view_log WHERE local_date BETWEEN ? AND ?`,
+        [`${month}-01`, `${month}-31`]
+    );
+    return Object.fromEntries(rows.map(({ localDate, status }) => [localDate, status]));
 }
