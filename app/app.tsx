@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { MemorySourceProvider } from '@/features/memories';
 import { i18n } from '@/lib/i18n';
 import type { Services } from '@/lib/services/services';
 import { ServicesContext } from '@/lib/services/services-context';
@@ -30,8 +31,10 @@ export function App({ services }: { services: Services }) {
                             <ThemeScope scheme={scheme} className="flex-1">
                                 <ErrorBoundary FallbackComponent={CrashScreen}>
                                     <StartupGate>
-                                        <RootNavigator />
-                                        <BackgroundTasks />
+                                        <MemorySourceProvider>
+                                            <RootNavigator />
+                                            <BackgroundTasks />
+                                        </MemorySourceProvider>
                                     </StartupGate>
                                 </ErrorBoundary>
                             </ThemeScope>

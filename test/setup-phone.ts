@@ -17,6 +17,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 require('react-native-reanimated').setUpTests();
 
-const { Dimensions } = require('react-native');
+const { Dimensions, View } = require('react-native');
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
+View.prototype.getBoundingClientRect = () => ({ x: 12, y: 120, width: 180, height: 180 });

@@ -40,4 +40,9 @@ export const flowerColors = {
 } as const;
 export type FlowerColor = keyof typeof flowerColors;
 
-export const plantColors = { stem: '#2F7D4F', leaf: '#3E9B63', lightLeaf: '#62BA82' };
+export const plantColors = {
+    stem: '#2F7D4F',
+    leaf: '#3E9B63',
+    lightLeaf: '#62BA82',
+    seed: '#A9744A',
+};

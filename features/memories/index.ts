@@ -1,11 +1,7 @@
-import { createElement } from 'react';
-import { DrawerHeader } from '@/components/header';
-import { Screen } from '@/components/screen';
-export function TodayScreen() {
-    return createElement(
-        Screen,
-        {} as never,
-        createElement(DrawerHeader, { title: 'TodayScreen' })
-    );
-}
-export function useLibrarySync(): void {}
+export { MemorySourceProvider } from './hooks/memory-source-context';
+export { useDayMemories, useLibraryRevision, useLoadDayMemories } from './hooks/use-day-memories';
+export { useLibrarySync } from './hooks/use-library-sync';
+export { getItemLabel } from './item-label';
+export type { MediaItem, YearSection } from './media-item';
+export { countItems } from './rules/year-sections';
+export { TodayScreen } from './screens/today-screen';

@@ -17,12 +17,10 @@ export interface LibraryAsset {
     isFavorite: boolean;
 }
 
-/** Selects assets with `start <= field < end`, ordered by `field`. */
+/** Selects assets with `start <= creationTime < end`, oldest first. */
 export interface AssetQuery {
-    field: 'creationTime' | 'modificationTime';
     start: number;
     end: number;
-    isDescending?: boolean;
     limit?: number;
 }
 
@@ -40,6 +38,8 @@ export interface PhotoLibrary {
     subscribe(onChange: () => void): Unsubscribe;
     /** Checks no permission: without access the result is empty. */
     queryAssets(query: AssetQuery): Promise<LibraryAsset[]>;
+    /** One page of all assets, including undated ones, least recently modified first. */
+    listAssets(page: { offset: number; limit: number }): Promise<LibraryAsset[]>;
     /** Resolves to null when the asset no longer exists. Never downloads. */
     getAsset(assetId: string): Promise<LibraryAsset | null>;
     getSubtypes(assetId: string): Promise<AssetSubtypes>;

@@ -33,14 +33,15 @@ export function createFakePhotoLibrary(device: FakeDevice): PhotoLibrary {
                     state.unselectedAssetIds !== previous.unselectedAssetIds;
                 if (hasChanged) onChange();
             }),
-        async queryAssets({ field, start, end, isDescending, limit }) {
-            const getTime = (asset: FakeAsset) => asset[field] ?? Number.NaN;
-            const direction = isDescending ? -1 : 1;
+        async queryAssets({ start, end, limit }) {
+            const getTime = (asset: FakeAsset) => asset.creationTime ?? Number.NaN;
             return getVisibleAssets(device)
                 .filter((asset) => getTime(asset) >= start && getTime(asset) < end)
-                .sort((first, second) => direction * (getTime(first) - getTime(second)))
+                .sort((first, second) => getTime(first) - getTime(second))
                 .slice(0, limit);
         },
+        listAssets: async ({ offset, limit }) =>
+            getVisibleAssets(device).slice(offset, offset + limit),
         getAsset: async (assetId) =>
             getVisibleAssets(device).find(({ id }) => id === assetId) ?? null,
         async getSubtypes(assetId) {
