@@ -14,6 +14,7 @@ export const libraryScenarios: Record<string, Scenario> = {
             createSampleAsset('honey-bee', subYears(addDays(today, 9), 6), 'later'),
         ],
     },
+    'library-loading': { state: { isLibraryStalled: true } },
     'library-error': { state: { isLibraryFailing: true } },
     'large-library': {
         loadAssets: (today) =>

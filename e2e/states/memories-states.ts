@@ -1,6 +1,52 @@
-import { pressButton } from '../fixtures';
+import { expect, pressButton } from '../fixtures';
+
+export async function scrollToBloom(page) {
+    const bloom = page.getByRole('img', { name: /^A (seed|flower in bloom)$/ });
+    await expect(async () => {
+        await page.mouse.move(160, 400);
+        await page.mouse.wheel(0, 2000);
+        await expect(bloom).toBeInViewport({ ratio: 1, timeout: 500 });
+    }).toPass();
+    await page.mouse.wheel(0, 2000);
+}
+
+export async function viewFirstItem(page) {
+    await page
+        .getByRole('button', { name: /^Photo, / })
+        .first()
+        .click();
+    await pressButton(page, 'Close');
+}
 
 export const memoriesStates = [
     { name: 'today', scenario: 'default' },
+    {
+        name: 'today-middle',
+        scenario: 'default',
+        async prepare(page) {
+            await page.getByRole('heading', { name: '2 years ago' }).hover();
+            await page.mouse.wheel(0, 700);
+        },
+    },
+    { name: 'today-seed', scenario: 'default', prepare: scrollToBloom },
+    {
+        name: 'today-bloom',
+        scenario: 'default',
+        async prepare(page) {
+            await viewFirstItem(page);
+            await scrollToBloom(page);
+            await expect(page.getByTestId('bloom-caption')).toHaveCSS('opacity', '1');
+        },
+    },
+    { name: 'today-loading', scenario: 'library-loading' },
+    { name: 'today-error', scenario: 'library-error' },
+    { name: 'today-empty-day', scenario: 'empty-day' },
+    { name: 'today-empty-library', scenario: 'empty-library' },
+    {
+        name: 'today-another-day',
+        scenario: 'empty-day',
+        prepare: (page) => page.getByRole('button', { name: /^Earlier/ }).click(),
+    },
+    { name: 'today-large-library', scenario: 'large-library' },
     { name: 'drawer', scenario: 'default', prepare: (page) => pressButton(page, 'Open menu') },
 ];

@@ -34,6 +34,7 @@ export function createFakePhotoLibrary(device: FakeDevice): PhotoLibrary {
                 if (hasChanged) onChange();
             }),
         async queryAssets({ start, end, limit }) {
+            if (device.getState().isLibraryStalled) await new Promise(() => {});
             const getTime = (asset: FakeAsset) => asset.creationTime ?? Number.NaN;
             return getVisibleAssets(device)
                 .filter((asset) => getTime(asset) >= start && getTime(asset) < end)

@@ -9,6 +9,8 @@ export interface FakeLibraryState {
     /** Ids that limited access withholds until the user changes the selection. */
     unselectedAssetIds: string[];
     isLibraryFailing: boolean;
+    /** Range queries never resolve. */
+    isLibraryStalled: boolean;
 }
 
 export const initialLibraryState: FakeLibraryState = {
@@ -17,4 +19,5 @@ export const initialLibraryState: FakeLibraryState = {
     photoAccessResponse: 'full',
     unselectedAssetIds: [],
     isLibraryFailing: false,
+    isLibraryStalled: false,
 };

@@ -1,4 +1,5 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
+import { loadHiddenFilter } from '@/features/hidden';
 import { useDatabase } from '@/lib/database/database-context';
 import { useServices } from '@/lib/services/services-context';
 import { createMemorySource, type MemorySource } from '../library/memory-source';
@@ -8,7 +9,9 @@ const MemorySourceContext = createContext<MemorySource | null>(null);
 export function MemorySourceProvider({ children }: { children: ReactNode }) {
     const database = useDatabase();
     const { photoLibrary } = useServices();
-    const [source] = useState(() => createMemorySource(database, photoLibrary));
+    const [source] = useState(() =>
+        createMemorySource({ database, photoLibrary, loadHiddenFilter })
+    );
     return <MemorySourceContext value={source}>{children}</MemorySourceContext>;
 }
 

@@ -1,4 +1,3 @@
-import { loadHiddenFilter } from '@/features/hidden';
 import { getYear } from '@/lib/dates/local-date';
 import type { AssetSubtypes, LibraryAsset } from '@/lib/services/photo-library';
 import type { MediaItem, YearSection } from '../media-item';
@@ -84,7 +83,7 @@ export async function loadDay(
     const exifDates = onLateExif
         ? await readExifDates(source, assets, onLateExif)
         : await loadExifDates(source, assets);
-    const isHidden = await loadHiddenFilter(source.database);
+    const isHidden = await source.loadHiddenFilter(source.database);
 
     const matches = removeRawDuplicates(dateAssets(assets, exifDates)).filter(
         ({ asset, capture }) =>

@@ -13,7 +13,7 @@ const EPOCH_INSTANTS = [0, Date.UTC(1904, 0, 1)];
 const EXIF_PATTERN = /^\s*(\d{4})\D(\d\d)\D(\d\d)\D(\d\d):(\d\d)(?::(\d\d))?/;
 /** Matches IMG-20220314-WA0003, PXL_20220314_101500123, "2022-03-14 at 10.15.00" and the like. */
 const FILENAME_PATTERN =
-    /(?<!\d)((?:19|20)\d\d)[-_.]?(\d\d)[-_.]?(\d\d)(?:(?:[-_ T]| at )?([01]\d|2[0-3])[-_.]?([0-5]\d)[-_.]?([0-5]\d)|(?!\d))/g;
+    /(?<!\d)((?:19|20)\d\d)(?=\d{4}|[-_.]\d\d[-_.])[-_.]?(\d\d)[-_.]?(\d\d)(?:(?:[-_ T]| at )?([01]\d|2[0-3])[-_.]?([0-5]\d)[-_.]?([0-5]\d)|(?!\d))/g;
 /** Facebook, WeChat and some cameras name a file after its instant in epoch milliseconds. */
 const EPOCH_FILENAME_PATTERN = /^(?:FB_IMG_|mmexport)?(1[2-9]\d{11})\./;
 
