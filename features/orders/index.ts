@@ -1,11 +1,12 @@
-import { createElement } from 'react';
-import { DrawerHeader } from '@/components/header';
-import { Screen } from '@/components/screen';
-export function OrdersScreen() {
-    return createElement(
-        Screen,
-        {} as never,
-        createElement(DrawerHeader, { title: 'OrdersScreen' })
-    );
-}
-export function useOrderRecovery(): void {}
+export { useOrderRecovery } from './hooks/use-order-recovery';
+export { ORDERS_QUERY_KEY, UPLOAD_SCOPE } from './order-queries';
+export {
+    findDraft,
+    markAwaitingPayment,
+    markUploading,
+    resetInterruptedUploads,
+    saveDraft,
+    saveUploadKey,
+} from './order-repository';
+export { formatPrice } from './puzzle-order';
+export { OrdersScreen } from './screens/orders-screen';

@@ -1,4 +1,5 @@
-export function PuzzleMenuEntry(_props: { assetId: string; onNavigate: () => void }) {
-    return null;
-}
+export { PuzzleMenuEntry } from './components/puzzle-menu-entry';
 export { useOrderingAvailability } from './hooks/use-ordering-availability';
+export { FramingScreen } from './screens/framing-screen';
+export { ReviewScreen } from './screens/review-screen';
+export { SizeScreen } from './screens/size-screen';
