@@ -1,3 +1,15 @@
 const { expo } = require('../app.json');
 
-module.exports = { ...expo, platforms: [...expo.platforms, 'web'], plugins: [] };
+// Icons and plugins belong to the native build, which is made from the repository root.
+const { name, slug, scheme, version, userInterfaceStyle, ios, android } = expo;
+
+module.exports = {
+    name,
+    slug,
+    scheme,
+    version,
+    userInterfaceStyle,
+    platforms: [...expo.platforms, 'web'],
+    ios: { bundleIdentifier: ios.bundleIdentifier },
+    android: { package: android.package },
+};

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/screen';
@@ -26,16 +25,14 @@ export function PermissionScreen() {
 
     return (
         <Screen surface="immersive">
-            <ScreenBody className="pt-4">
-                <View className="grow items-center justify-center pb-6">
-                    <PhotoFan isLocked={isDenied} />
-                    <Text role="heading" variant="title" className="mt-5 max-w-[19rem] text-center">
-                        {t(`permission.${variant}.title`)}
-                    </Text>
-                    <Text color="muted" className="mt-3 px-2 text-center">
-                        {t(`permission.${variant}.message`)}
-                    </Text>
-                </View>
+            <ScreenBody className="items-center justify-center pt-4">
+                <PhotoFan isLocked={isDenied} />
+                <Text role="heading" variant="title" className="mt-5 max-w-80 text-center">
+                    {t(`permission.${variant}.title`)}
+                </Text>
+                <Text color="muted" className="mt-3 mb-6 px-2 text-center">
+                    {t(`permission.${variant}.message`)}
+                </Text>
                 <Assurances />
             </ScreenBody>
             <ScreenFooter>

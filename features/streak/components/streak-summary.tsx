@@ -36,23 +36,26 @@ export function StreakSummary({ current, longest }: Streak) {
     const { t } = useTranslation();
     return (
         <View className="flex-row flex-wrap gap-3">
-            <View className="max-w-full grow-[3] basis-[11rem] flex-row overflow-hidden rounded-card bg-card">
+            <View className="max-w-full grow-[3] flex-row overflow-hidden rounded-card bg-card">
                 <Statistic
                     count={current}
                     unit={t('streak.currentUnit', { count: current })}
                     label={t('streak.currentLabel', { count: current })}
                     numberClassName="text-[60px] leading-[68px] tracking-[-2.5px]"
                 />
-                <View
-                    className={mergeClasses(
-                        '-mt-3 -mr-4 ml-auto pl-2',
-                        current === 0 && 'opacity-20'
-                    )}
-                >
-                    <Flower size={108} />
+                {/* The card clips more of the flower as the text takes more width. */}
+                <View className="ml-auto w-16 max-w-[100px] grow">
+                    <View
+                        className={mergeClasses(
+                            'absolute -top-3 left-2',
+                            current === 0 && 'opacity-20'
+                        )}
+                    >
+                        <Flower size={108} />
+                    </View>
                 </View>
             </View>
-            <View className="grow basis-[6rem] flex-row rounded-card bg-card">
+            <View className="grow flex-row rounded-card bg-card pr-4">
                 <Statistic
                     count={longest}
                     unit={t('streak.longestUnit')}
