@@ -1,12 +1,7 @@
-import { createElement } from 'react';
-import { DrawerHeader } from '@/components/header';
-import { Screen } from '@/components/screen';
-export function HiddenMemoriesScreen() {
-    return createElement(
-        Screen,
-        {} as never,
-        createElement(DrawerHeader, { title: 'HiddenMemoriesScreen' })
-    );
-}
+export { HideMenuEntries } from './components/hide-menu-entries';
+export { HideNotice } from './components/hide-notice';
+export type { HiddenEntry } from './hidden-entry';
 export { loadHiddenFilter } from './hidden-repository';
 export { useHiddenCount, useHiddenRevision } from './hooks/use-hidden-entries';
+export { type UndoableHide, useUndoableHide } from './hooks/use-undoable-hide';
+export { HiddenMemoriesScreen } from './screens/hidden-memories-screen';

@@ -1,11 +1,2 @@
-import { createElement } from 'react';
-import { DrawerHeader } from '@/components/header';
-import { Screen } from '@/components/screen';
-export function ViewerScreen() {
-    return createElement(
-        Screen,
-        {} as never,
-        createElement(DrawerHeader, { title: 'ViewerScreen' })
-    );
-}
-export function useShareCleanup(): void {}
+export { useShareCleanup } from './hooks/use-share-cleanup';
+export { ViewerScreen } from './screens/viewer-screen';
