@@ -30,6 +30,7 @@ export const configSchema = databaseConfigSchema.extend({
     PRICE_CENTS_500: positiveIntegerSchema.default(4999),
     PRICE_CENTS_1000: positiveIntegerSchema.default(6999),
 
+    HOST: z.string().optional(),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(1),

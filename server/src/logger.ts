@@ -1,8 +1,11 @@
-import { type DestinationStream, type Logger, pino } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 import type { Config } from './config.js';
 
-export function createLogger(level: Config['LOG_LEVEL'], destination?: DestinationStream): Logger {
+export function createLogger(
+    level: Config['LOG_LEVEL'],
+    destination: DestinationStream = pino.destination({ sync: false })
+): Logger {
     return pino(
         {
             level,

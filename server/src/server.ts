@@ -23,7 +23,7 @@ export async function runServer(context: Context, app: RequestListener): Promise
             { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
             app
         );
-        await once(server.listen(config.PORT), 'listening');
+        await once(server.listen(config.PORT, config.HOST), 'listening');
         const stopRetentionJob = startRetentionJob(context);
         const shutdownSignal = waitForShutdownSignal();
         logger.info({ port: (server.address() as AddressInfo).port }, 'Server listening');

@@ -21,6 +21,7 @@ export async function createSandbox(
     const directory = await mkdtemp(path.join(tmpdir(), 'perennial-'));
     const environment = {
         ...DEV_ENVIRONMENT,
+        HOST: '127.0.0.1',
         PORT: '0',
         DATABASE_URL: databaseUrl,
         PHOTO_DIRECTORY: path.join(directory, 'photos'),

@@ -11,9 +11,8 @@ import { webhookEventSchema } from '../../src/webhooks/webhook-schemas.js';
 import { createPartnerClient, type PartnerClient } from '../partner-client.js';
 import { checkoutFormSchema, US_STATES } from './checkout-form.js';
 
-const FONT_PATH = createRequire(import.meta.url).resolve(
-    '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2'
-);
+const require = createRequire(import.meta.url);
+const FONT_PATH = require.resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
 
 class OrderNotFoundError extends Error {}
 

@@ -8,6 +8,7 @@ interface Petal extends Model<InferAttributes<Petal>> {
 export function definePetalModel(sequelize: Sequelize) {
     return sequelize.define<Petal>('petal', {
         deviceHash: { type: DataTypes.TEXT, primaryKey: true },
-        localDate: { type: DataTypes.DATEONLY, primaryKey: true },
+        // The SQL type name, because DataTypes.DATEONLY parses and reformats each value.
+        localDate: { type: 'DATE', primaryKey: true },
     });
 }

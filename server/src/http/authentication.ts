@@ -1,4 +1,4 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
+import { hash, timingSafeEqual } from 'node:crypto';
 
 import type { Request } from 'express';
 import { z } from 'zod';
@@ -7,13 +7,9 @@ import { ApiError } from './api-error.js';
 
 const deviceIdSchema = z.guid();
 
-function hashSecret(secret: string): Buffer {
-    return createHash('sha256').update(secret).digest();
-}
-
 /** Compares in constant time, whatever the lengths. */
 export function isSameSecret(actual: string, expected: string): boolean {
-    return timingSafeEqual(hashSecret(actual), hashSecret(expected));
+    return timingSafeEqual(hash('sha256', actual, 'buffer'), hash('sha256', expected, 'buffer'));
 }
 
 /** Returns the hash of the caller's device id. The id is a bearer secret and is never stored. */
@@ -22,7 +18,7 @@ export function authenticateDevice(request: Request): string {
     if (!deviceId) {
         throw new ApiError('invalid_device_id', 'The X-Device-Id header must be a UUID');
     }
-    return hashSecret(deviceId.toLowerCase()).toString('hex');
+    return hash('sha256', deviceId.toLowerCase());
 }
 
 export function assertApiKey(request: Request, apiKey: string): void {

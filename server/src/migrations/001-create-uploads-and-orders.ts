@@ -18,7 +18,8 @@ export const createUploadsAndOrders: MigrationFn<Sequelize> = ({ context: sequel
             upload_key uuid NOT NULL UNIQUE,
             checkout_token text NOT NULL UNIQUE,
             status text NOT NULL CHECK (status IN (
-                'awaiting_payment', 'paid', 'printing', 'shipped', 'delivered', 'cancelled', 'failed'
+                'awaiting_payment', 'paid', 'printing', 'shipped', 'delivered',
+                'cancelled', 'failed'
             )),
             pieces integer NOT NULL,
             orientation text NOT NULL CHECK (orientation IN ('portrait', 'landscape')),

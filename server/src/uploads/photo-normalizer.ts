@@ -1,7 +1,5 @@
-import { writeFile } from 'node:fs/promises';
-
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { ApiError } from '../http/api-error.js';
 
@@ -13,32 +11,46 @@ sharp.cache(false);
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpeg'] });
 
-/** Validates the JPEG at `filePath`, rewrites it in place and returns its upright size. */
-export type NormalizePhoto = (filePath: string) => Promise<{ width: number; height: number }>;
+/** Validates a JPEG, writes it upright with only its color profile, and returns its size. */
+export type NormalizePhoto = (
+    inputPath: string,
+    outputPath: string
+) => Promise<{ width: number; height: number }>;
 
 export function createPhotoNormalizer(maxConcurrentDecodes: number): NormalizePhoto {
     const limitConcurrency = pLimit(maxConcurrentDecodes);
-    return (filePath) =>
-        limitConcurrency(async () => {
-            // Encoding to memory keeps a failing disk from being reported as an invalid image.
-            const { data, info } = await reencodeJpeg(filePath).catch((error: Error) => {
-                throw new ApiError('invalid_image', `Not a printable JPEG: ${error.message}`);
-            });
-            await writeFile(filePath, data);
-            return { width: info.width, height: info.height };
-        });
+    return (inputPath, outputPath) => limitConcurrency(normalizePhoto, inputPath, outputPath);
 }
 
-async function reencodeJpeg(filePath: string) {
-    const image = sharp(filePath, { limitInputPixels: MAX_PIXEL_COUNT });
-    const { space } = await image.metadata();
+const normalizePhoto: NormalizePhoto = async (inputPath, outputPath) => {
+    const image = sharp(inputPath, { limitInputPixels: MAX_PIXEL_COUNT });
+    const { space, height } = await image.metadata().catch(rejectImage);
     if (space === 'cmyk') {
-        throw new Error('Expected RGB or greyscale, received CMYK');
+        rejectImage({ message: 'Expected RGB or greyscale, received CMYK' });
     }
-    // Optimised Huffman coding would hold the whole image's coefficients in memory.
+    try {
+        // Optimized Huffman coding would hold the whole image's coefficients in memory.
+        const output = await image
+            .clone()
+            .autoOrient()
+            .keepIccProfile()
+            .jpeg({ quality: 95, optimiseCoding: false })
+            .toFile(outputPath);
+        return { width: output.width, height: output.height };
+    } catch (error) {
+        // sharp's errors do not separate damaged input from a failed write, but a decode does.
+        await decodeToLastRow(image, height).catch(rejectImage);
+        throw error;
+    }
+};
+
+function decodeToLastRow(image: Sharp, height: number): Promise<Buffer> {
     return image
-        .autoOrient()
-        .keepIccProfile()
-        .jpeg({ quality: 95, optimiseCoding: false })
-        .toBuffer({ resolveWithObject: true });
+        .extract({ left: 0, top: height - 1, width: 1, height: 1 })
+        .raw()
+        .toBuffer();
+}
+
+function rejectImage({ message }: { message: string }): never {
+    throw new ApiError('invalid_image', `Not a printable JPEG: ${message}`);
 }

@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http';
 
 import { ApiError } from '../http/api-error.js';
 
-export const MAX_UPLOAD_BYTES = 50 * 1024 * 1024;
+const MAX_UPLOAD_BYTES = 50 * 1024 * 1024;
 
 /** Streams the body, and fails as soon as its declared or actual size exceeds the limit. */
 export async function* readUploadBody(request: IncomingMessage): AsyncGenerator<Buffer> {

@@ -45,8 +45,10 @@ export async function receivePhoto(
 ): Promise<void> {
     assertAwaitingPhoto(await database.Upload.findByPk(uploadKey));
     await photoStorage.useTemporaryFile(uploadKey, async (filePath) => {
-        await writeFile(filePath, body);
-        const size = await normalizePhoto(filePath);
+        const size = await photoStorage.useTemporaryFile(uploadKey, async (originalPath) => {
+            await writeFile(originalPath, body);
+            return normalizePhoto(originalPath, filePath);
+        });
         await database.sequelize.transaction(async (transaction) => {
             // Another request may have completed the upload during the transfer.
             const upload = await database.Upload.findByPk(uploadKey, { transaction, lock: true });

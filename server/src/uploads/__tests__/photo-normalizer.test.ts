@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
@@ -5,6 +6,8 @@ import { expect } from 'vitest';
 
 import { getOutcome, test } from '../../../testing/fixtures.js';
 import { createImage, PRINTABLE_JPEG } from '../../../testing/images.js';
+import { ApiError } from '../../http/api-error.js';
+import { createPhotoNormalizer } from '../photo-normalizer.js';
 
 const HALF_JPEG = PRINTABLE_JPEG.subarray(0, PRINTABLE_JPEG.length / 2);
 const END_OF_IMAGE_MARKER = Buffer.from([0xff, 0xd9]);
@@ -72,4 +75,16 @@ test.for([
     const metadata = await readStoredMetadata(api, sandbox, buildImage());
 
     expect(metadata).toMatchObject({ format: 'jpeg', width: 1200, height: 1500 });
+});
+
+test('does not report a failed write as an invalid image', async ({ sandbox }) => {
+    const inputPath = path.join(sandbox.directory, 'input.jpg');
+    await writeFile(inputPath, PRINTABLE_JPEG);
+
+    const result = createPhotoNormalizer(1)(
+        inputPath,
+        path.join(sandbox.directory, 'missing/output.jpg')
+    );
+
+    await expect(result).rejects.not.toBeInstanceOf(ApiError);
 });
