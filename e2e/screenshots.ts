@@ -20,6 +20,7 @@ async function emulateDevice(page, { width, height, insets, textScale }) {
 
 for (const state of screenStates) {
     test(state.name, async ({ page }) => {
+        await emulateDevice(page, DEVICES[0]);
         await openScreenState(page, state);
         for (const device of DEVICES) {
             await emulateDevice(page, device);

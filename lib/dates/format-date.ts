@@ -6,6 +6,11 @@ export function formatMonthDay(date: LocalDate): string {
     return format(parseLocalDate(date), 'MMMM d');
 }
 
+/** "Jan 10" */
+export function formatShortMonthDay(date: LocalDate): string {
+    return format(parseLocalDate(date), 'MMM d');
+}
+
 /** "January 10, 2027" */
 export function formatFullDate(date: LocalDate): string {
     return format(parseLocalDate(date), 'MMMM d, yyyy');

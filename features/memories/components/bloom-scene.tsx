@@ -51,6 +51,13 @@ function FlowerSilhouette({ progress }: { progress: SharedValue<number> }) {
                 <View style={[styles.leftLeaf, { backgroundColor: colors.control }]} />
                 <View style={[styles.rightLeaf, { backgroundColor: colors.control }]} />
                 <View style={styles.silhouetteHead}>
+                    <View
+                        style={createEllipseStyle(
+                            CENTER_RADIUS * 2,
+                            CENTER_RADIUS * 2,
+                            colors.control
+                        )}
+                    />
                     {getPetalRings('coral')[0]?.petals.map(
                         ({ angle, distance, radiusAcross, radiusAlong }) => (
                             <View

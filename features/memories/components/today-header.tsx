@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Flower } from '@/components/flower/flower';
 import { DrawerHeaderBar } from '@/components/header';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useStreak } from '@/features/streak';
-import { formatMonthDay } from '@/lib/dates/format-date';
+import { formatMonthDay, formatShortMonthDay } from '@/lib/dates/format-date';
 import type { LocalDate } from '@/lib/dates/local-date';
+
+/** The width in points of everything beside the date, and of one character of the date. */
+const CONTROLS_WIDTH = 205;
+const CHARACTER_WIDTH = 15;
 
 function StreakChip() {
     const { t } = useTranslation();
@@ -22,7 +26,9 @@ function StreakChip() {
             className="min-h-11 flex-row items-center gap-1.5 rounded-full bg-control pr-3.5 pl-3 active:opacity-60"
         >
             <Flower size={24} />
-            <Text weight="bold">{count}</Text>
+            <Text weight="bold" maxFontSizeMultiplier={1} className="text-[17px] leading-[24px]">
+                {count}
+            </Text>
         </Pressable>
     );
 }
@@ -36,6 +42,8 @@ interface TodayHeaderProps {
 export function TodayHeader({ date, isToday, onChooseDate }: TodayHeaderProps) {
     const { t } = useTranslation();
     const monthDay = formatMonthDay(date);
+    const fitsFullMonth =
+        useWindowDimensions().width >= CONTROLS_WIDTH + monthDay.length * CHARACTER_WIDTH;
     return (
         <DrawerHeaderBar>
             <Pressable
@@ -53,9 +61,10 @@ export function TodayHeader({ date, isToday, onChooseDate }: TodayHeaderProps) {
                         variant="title"
                         numberOfLines={1}
                         adjustsFontSizeToFit
-                        className="shrink"
+                        maxFontSizeMultiplier={1}
+                        className="shrink text-[28px] leading-[34px]"
                     >
-                        {monthDay}
+                        {fitsFullMonth ? monthDay : formatShortMonthDay(date)}
                     </Text>
                     <Icon icon={ChevronDown} size={18} color="muted" />
                 </View>

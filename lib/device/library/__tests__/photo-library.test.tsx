@@ -1,56 +1,59 @@
-import { requireNativeModule } from 'expo';
-import * as MediaLibrary from 'expo-media-library';
 import { Platform } from 'react-native';
-import { createPhotoLibrary } from '../photo-library';
 
+const ASSET_GETTERS = [
+    'Filename',
+    'MediaType',
+    'Shape',
+    'Duration',
+    'CreationTime',
+    'ModificationTime',
+    'Favorite',
+    'Uri',
+    'MediaSubtypes',
+    'IsInCloud',
+    'Exif',
+];
 const mockNative = { rows: [], queries: [], asset: {} };
 
-// Replaces only the native module, so the package's own platform checks still run.
-jest.mock('expo', () => {
-    class Query {
-        constructor() {
-            this.calls = [];
-            mockNative.queries.push(this.calls);
-        }
-        async exeForMetadata() {
-            return mockNative.rows;
-        }
+class Query {
+    constructor() {
+        this.calls = [];
+        mockNative.queries.push(this.calls);
     }
-    for (const method of ['within', 'gte', 'lt', 'orderBy', 'offset', 'limit']) {
-        Query.prototype[method] = function recordCall(...args) {
-            this.calls.push([method, ...args]);
-            return this;
-        };
+    async exeForMetadata() {
+        return mockNative.rows;
     }
-    class Asset {}
-    const getters =
-        'Filename MediaType Shape Duration CreationTime ModificationTime Favorite Uri MediaSubtypes IsInCloud Exif';
-    for (const name of getters.split(' ')) {
-        Asset.prototype[`get${name}`] = async () => {
-            if (!(name in mockNative.asset)) throw new Error(`Asset has no ${name}`);
-            return mockNative.asset[name];
-        };
-    }
-    const module = {
-        Query,
-        Asset,
-        Album: class {},
-        getPermissionsAsync: jest.fn(),
-        requestPermissionsAsync: jest.fn(),
-        presentPermissionsPicker: jest.fn(),
-        addListener: jest.fn(),
+}
+for (const method of ['within', 'gte', 'lt', 'orderBy', 'offset', 'limit']) {
+    Query.prototype[method] = function recordCall(...args) {
+        this.calls.push([method, ...args]);
+        return this;
     };
-    return { ...jest.requireActual('expo'), requireNativeModule: () => module };
-});
+}
 
-const nativeModule = requireNativeModule('ExpoMediaLibraryNext');
-const photoLibrary = createPhotoLibrary();
+class Asset {}
+for (const name of ASSET_GETTERS) {
+    Asset.prototype[`get${name}`] = async () => {
+        if (!(name in mockNative.asset)) throw new Error(`Asset has no ${name}`);
+        return mockNative.asset[name];
+    };
+}
+
+const nativeModule = {
+    Query,
+    Asset,
+    Album: class {},
+    getPermissionsAsync: jest.fn(),
+    requestPermissionsAsync: jest.fn(),
+    addListener: jest.fn(),
+};
+
+// Only the native module is replaced, so the package's own platform checks still run.
+require('expo');
+jest.spyOn(require('expo-modules-core'), 'requireNativeModule').mockReturnValueOnce(nativeModule);
+const photoLibrary = require('../photo-library').createPhotoLibrary();
 const isIos = Platform.OS === 'ios';
-const MEDIA_TYPE_FILTER = [
-    'within',
-    'mediaType',
-    [MediaLibrary.MediaType.IMAGE, MediaLibrary.MediaType.VIDEO],
-];
+const MEDIA_TYPE_FILTER = ['within', 'mediaType', ['image', 'video']];
 
 beforeEach(() => Object.assign(mockNative, { rows: [], queries: [], asset: {} }));
 
