@@ -1,1 +1,2 @@
-export function useReminderSync(): void {}
+export { ReminderSettingsGroup } from './components/reminder-settings-group';
+export { useReminderSync } from './hooks/use-reminder-sync';

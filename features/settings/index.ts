@@ -1,17 +1,2 @@
-import { createElement } from 'react';
-import { DrawerHeader } from '@/components/header';
-import { Screen } from '@/components/screen';
-export function SettingsScreen() {
-    return createElement(
-        Screen,
-        {} as never,
-        createElement(DrawerHeader, { title: 'SettingsScreen' })
-    );
-}
-export function PrivacyScreen() {
-    return createElement(
-        Screen,
-        {} as never,
-        createElement(DrawerHeader, { title: 'PrivacyScreen' })
-    );
-}
+export { PrivacyScreen } from './screens/privacy-screen';
+export { SettingsScreen } from './screens/settings-screen';

@@ -1,13 +1,4 @@
-import { createElement } from 'react';
-import { DrawerHeader } from '@/components/header';
-import { Screen } from '@/components/screen';
-export function SubscriptionScreen() {
-    return createElement(
-        Screen,
-        {} as never,
-        createElement(DrawerHeader, { title: 'SubscriptionScreen' })
-    );
-}
-export function AdCard() {
-    return null;
-}
+export { AdCard } from './components/ad-card';
+export { SubscriptionSettingsGroup } from './components/subscription-settings-group';
+export { useSubscription } from './hooks/use-subscription';
+export { SubscriptionScreen } from './screens/subscription-screen';
