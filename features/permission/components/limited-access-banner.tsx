@@ -5,7 +5,7 @@ import { useChangeSelection } from '../hooks/use-change-selection';
 import { usePhotoAccess } from '../hooks/use-photo-access';
 
 /** Renders nothing unless access is limited. */
-export function LimitedAccessBanner({ className }: { className?: string }) {
+export function LimitedAccessBanner() {
     const { t } = useTranslation();
     const changeSelection = useChangeSelection();
     if (usePhotoAccess() !== 'limited') return null;
@@ -14,7 +14,6 @@ export function LimitedAccessBanner({ className }: { className?: string }) {
             icon={Images}
             message={t('permission.limitedAccess')}
             action={{ label: t('permission.changeSelection'), onPress: changeSelection }}
-            className={className}
         />
     );
 }
