@@ -17,4 +17,9 @@ export const streakStates = [
         },
     },
     { name: 'streak-error', scenario: 'view-log-error', prepare: openStreak },
+    {
+        name: 'picker-date',
+        scenario: 'default',
+        prepare: (page) => pressButton(page, /choose another date$/),
+    },
 ];

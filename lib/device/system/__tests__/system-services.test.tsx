@@ -14,7 +14,12 @@ import { createSystemServices } from '..';
 jest.mock('expo-constants', () => ({ expoConfig: require('@/app.json').expo }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
 jest.mock('expo-haptics');
-jest.mock('expo-intent-launcher');
+jest.mock('expo-intent-launcher', () => ({
+    ActivityAction: {
+        APPLICATION_DETAILS_SETTINGS: 'android.settings.APPLICATION_DETAILS_SETTINGS',
+    },
+    startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-linking');
 jest.mock('expo-localization');
 jest.mock('expo-network');
