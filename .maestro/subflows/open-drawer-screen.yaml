@@ -1,0 +1,4 @@
+appId: app.perennial.memories
+---
+- tapOn: Open menu
+- tapOn: ${SCREEN}

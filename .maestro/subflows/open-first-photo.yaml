@@ -1,0 +1,6 @@
+appId: app.perennial.memories
+---
+- tapOn:
+      text: Photo, .* ago, \d+ of \d+
+      index: 0
+- assertVisible: Share
