@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DateTimePickerProps } from '@/lib/services/system-services';
 import { Button } from './button';
@@ -9,7 +9,7 @@ interface PickerSheetProps
     renderPicker: (value: Date, onChange: (value: Date) => void) => ReactNode;
 }
 
-/** Holds the value of an inline picker until "Done". Calls `onConfirm` or `onCancel`, once. */
+/** Holds the value of an inline picker until "Done". */
 export function PickerSheet({
     title,
     value: initialValue,
@@ -19,19 +19,11 @@ export function PickerSheet({
 }: PickerSheetProps) {
     const { t } = useTranslation();
     const [value, setValue] = useState(initialValue);
-    // The sheet also reports the dismissal that follows its unmount.
-    const isSettled = useRef(false);
-
-    function settlePicker(callback: () => void) {
-        if (isSettled.current) return;
-        isSettled.current = true;
-        callback();
-    }
 
     return (
-        <Sheet isOpen title={title} onClose={() => settlePicker(onCancel)}>
+        <Sheet isOpen title={title} onClose={onCancel}>
             {renderPicker(value, setValue)}
-            <Button label={t('common.done')} onPress={() => settlePicker(() => onConfirm(value))} />
+            <Button label={t('common.done')} onPress={() => onConfirm(value)} />
         </Sheet>
     );
 }
