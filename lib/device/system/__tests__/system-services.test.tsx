@@ -11,6 +11,7 @@ import { Platform } from 'react-native';
 import { expo as appConfig } from '@/app.json';
 import { createSystemServices } from '..';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: require('@/app.json').expo }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn() }));
 jest.mock('expo-haptics');
