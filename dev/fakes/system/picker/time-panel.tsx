@@ -34,16 +34,18 @@ export function TimePanel({ value, onChange }: { value: Date; onChange: (value: 
                 <Text variant="title" style={styles.time}>
                     {formatTime(value)}
                 </Text>
-                {PERIODS.map(({ name, startHour }) => (
-                    <View key={name} style={styles.period}>
-                        <Option
-                            text={name}
-                            label={name}
-                            isSelected={startHour === periodStartHour}
-                            onPress={() => setHours(startHour + hourInPeriod)}
-                        />
-                    </View>
-                ))}
+                <View style={styles.periods}>
+                    {PERIODS.map(({ name, startHour }) => (
+                        <View key={name} style={styles.period}>
+                            <Option
+                                text={name}
+                                label={name}
+                                isSelected={startHour === periodStartHour}
+                                onPress={() => setHours(startHour + hourInPeriod)}
+                            />
+                        </View>
+                    ))}
+                </View>
             </View>
             <OptionGroup title="Hour">
                 {HOURS.map((hour) => (
@@ -76,6 +78,7 @@ export function TimePanel({ value, onChange }: { value: Date; onChange: (value: 
 const styles = StyleSheet.create({
     summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
     time: { flexGrow: 1, paddingHorizontal: 4 },
+    periods: { flexDirection: 'row', gap: 4 },
     period: { minWidth: 64 },
     groupTitle: { padding: 4 },
     options: { flexDirection: 'row', flexWrap: 'wrap' },
