@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
 // Icons and plugins belong to the native build, which is made from the repository root.
-const { name, slug, scheme, version, userInterfaceStyle, updates, ios, android } = expo;
+const { name, slug, scheme, version, userInterfaceStyle, ios, android } = expo;
 
 module.exports = {
     name,
@@ -9,7 +9,6 @@ module.exports = {
     scheme,
     version,
     userInterfaceStyle,
-    updates,
     platforms: [...expo.platforms, 'web'],
     ios: { bundleIdentifier: ios.bundleIdentifier },
     android: { package: android.package },

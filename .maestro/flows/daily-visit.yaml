@@ -12,5 +12,5 @@ name: Viewing a memory starts a streak and the last year blooms
       element: That’s today, in full bloom
       timeout: 60000
 - tapOn: Streak, 1 day
-- assertVisible: 'Current streak: 1 day'
+- assertVisible: "Current streak: 1 day"
 - assertVisible: .*, saw every year

@@ -17,4 +17,4 @@ name: Deleting local data resets the streak
       file: ../subflows/open-drawer-screen.yaml
       env:
           SCREEN: Streak
-- assertVisible: 'Longest streak: 0 days'
+- assertVisible: "Longest streak: 0 days"

@@ -12,5 +12,5 @@ name: A hidden memory can be restored in Settings
       env:
           SCREEN: Settings
 - tapOn: Hidden memories, 1
-- tapOn: 'Restore: .*'
+- tapOn: "Restore: .*"
 - assertVisible: Nothing is hidden
