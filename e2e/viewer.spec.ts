@@ -5,6 +5,7 @@ const PHOTO = 'Photo, 2 years ago, 1 of 3';
 const LIVE_PHOTO = 'Live photo, 2 years ago, 2 of 3';
 const VIDEO = 'Video, 2 years ago, 3 of 3';
 const SCREEN_WIDTH = 390;
+const SCREEN_HEIGHT = 844;
 const CENTER = [195, 422];
 
 function getStage(page, name) {
@@ -21,13 +22,10 @@ function expectZoomScale(page, scale) {
         .toBeCloseTo(scale, 1);
 }
 
-async function openViewer(page, tileName = PHOTO, scenario = 'default') {
-    await openScenario(page, scenario);
+async function openViewer(page, tileName = PHOTO) {
+    await openScenario(page);
     await page.getByRole('button', { name: tileName }).first().click();
-    await expect(page.getByRole('button', { name: 'Share' }).locator('xpath=../../..')).toHaveCSS(
-        'opacity',
-        '1'
-    );
+    await expect(page.getByTestId('stage-clip')).toHaveCSS('height', `${SCREEN_HEIGHT}px`);
 }
 
 function swipeLeft(page) {
@@ -117,6 +115,15 @@ test('a drag down closes the Viewer', async ({ page }) => {
 
     await expect(getStage(page, PHOTO)).toBeHidden();
     await expect(page.getByRole('button', { name: 'Open menu' })).toBeVisible();
+});
+
+test('a cancelled drag down returns the photo to its position', async ({ page }) => {
+    await openViewer(page);
+    const restingBox = await getFirstPageBox(page);
+
+    await dragFinger(page, [195, 300], [195, 350], { holdMs: 300 });
+
+    await expect.poll(() => getFirstPageBox(page)).toEqual(restingBox);
 });
 
 test('a long press plays a live photo once', async ({ page }) => {

@@ -83,7 +83,8 @@ export const viewerStates = [
         scenario: 'hidden-memories',
         async prepare(page) {
             await openHiddenMemories(page);
-            await pressButtons('Show preview')(page);
+            await page.getByRole('button', { name: 'Show preview' }).first().click();
+            await pressButtons('From: Choose', 'Previous year', 'Done')(page);
         },
     },
 ];

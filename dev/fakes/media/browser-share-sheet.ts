@@ -6,7 +6,7 @@ const { card, control, foreground, muted } = palettes.dark;
 const SHEET_MARKUP = `
     <form method="dialog" style="display: grid; gap: 16px; font: 17px/24px ${fontFamilies.inter}">
         <div style="display: flex; gap: 14px; align-items: center">
-            <img alt="" width="64" height="64" style="border-radius: 10px; object-fit: cover">
+            <img alt="" style="width: 64px; height: 64px; border-radius: 10px; object-fit: cover">
             <div>
                 <div style="font-family: ${fontFamilies['inter-semibold']}">Ready to share</div>
                 <div style="color: ${muted}; font-size: 13px; line-height: 18px">

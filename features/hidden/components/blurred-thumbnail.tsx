@@ -1,9 +1,11 @@
+import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/icon';
 import { Photo } from '@/components/photo';
 
-const BLUR_RADIUS = 24;
+const BLUR_RADIUS = 32;
 
 /** Starts blurred, and each tap toggles the blur. */
 export function BlurredThumbnail({ uri }: { uri: string }) {
@@ -14,13 +16,18 @@ export function BlurredThumbnail({ uri }: { uri: string }) {
             role="button"
             aria-label={t(isRevealed ? 'hidden.list.blur' : 'hidden.list.reveal')}
             onPress={() => setIsRevealed(!isRevealed)}
-            className="active:opacity-70"
+            className="items-center justify-center active:opacity-70"
         >
             <Photo
                 uri={uri}
                 blurRadius={isRevealed ? 0 : BLUR_RADIUS}
                 className="h-14 w-14 rounded-thumbnail"
             />
+            {!isRevealed && (
+                <View className="absolute rounded-full bg-card p-1.5">
+                    <Icon icon={Eye} size={16} />
+                </View>
+            )}
         </Pressable>
     );
 }

@@ -1,18 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/button';
+import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { parseLocalDate } from '@/lib/dates/local-date';
-import { useServices } from '@/lib/services/services-context';
 import { formatEntryDates } from '../format-entry-dates';
 import type { HiddenEntry } from '../hidden-entry';
+import { useHiddenAsset } from '../hooks/use-hidden-asset';
 import { BlurredThumbnail } from './blurred-thumbnail';
 
 interface HiddenEntryRowProps {
@@ -39,10 +37,10 @@ function RowLayout({
     const { t } = useTranslation();
     const dates = formatEntryDates(t, entry);
     return (
-        <View className="mb-2 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 rounded-card bg-card p-3">
-            <View className="grow basis-40 flex-row items-center gap-3">
-                {thumbnail}
-                <View className="flex-1">
+        <View className="mb-2 flex-row items-center gap-3 rounded-card bg-card p-3 pr-4">
+            {thumbnail}
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+                <View className="max-w-full">
                     <Text variant="secondary" weight="semibold">
                         {dates}
                     </Text>
@@ -50,26 +48,24 @@ function RowLayout({
                         {detail}
                     </Text>
                 </View>
+                <Pressable
+                    role="button"
+                    aria-label={t('hidden.list.restoreLabel', { detail, dates })}
+                    onPress={onRestore}
+                    className="min-h-11 justify-center active:opacity-60"
+                >
+                    <Text variant="secondary" weight="semibold" color="accent">
+                        {t('hidden.list.restore')}
+                    </Text>
+                </Pressable>
             </View>
-            <Button
-                variant="secondary"
-                size="small"
-                label={t('hidden.list.restore')}
-                aria-label={t('hidden.list.restoreLabel', { detail, dates })}
-                onPress={onRestore}
-                className="px-3.5"
-            />
         </View>
     );
 }
 
 function ItemRow({ assetId, ...props }: HiddenEntryRowProps & { assetId: string }) {
     const { t } = useTranslation();
-    const { photoLibrary } = useServices();
-    const { data: asset, isPending } = useQuery({
-        queryKey: ['hidden', 'asset', assetId],
-        queryFn: () => photoLibrary.getAsset(assetId),
-    });
+    const { data: asset, isPending } = useHiddenAsset(assetId);
 
     function getDetail() {
         if (asset === null) return t('hidden.list.missing');

@@ -13,6 +13,7 @@ import { HiddenEntryRow } from '../components/hidden-entry-row';
 import { WriteFailureNotice } from '../components/write-failure-notice';
 import { formatEntryDates } from '../format-entry-dates';
 import { createHiddenFilter } from '../hidden-entry';
+import { useHiddenAssetSync } from '../hooks/use-hidden-asset';
 import { useHiddenEntries, useRestoreMutation } from '../hooks/use-hidden-entries';
 
 function GroupTitle({ title }: { title: string }) {
@@ -58,6 +59,7 @@ export function HiddenMemoriesScreen() {
     const { t } = useTranslation();
     const paddingBottom = useBottomPadding();
     const query = useHiddenEntries();
+    useHiddenAssetSync();
     const { mutate: restore, isError, isSuccess, variables } = useRestoreMutation();
     useAnnouncement(
         isSuccess ? t('hidden.list.restored', { dates: formatEntryDates(t, variables) }) : undefined

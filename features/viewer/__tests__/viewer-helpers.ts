@@ -77,3 +77,7 @@ export async function reportImageResult(handlerName) {
     });
     await advanceTime();
 }
+
+export function listMountedUris() {
+    return [...new Set(listPageImages().map((image) => image.props.source.uri))];
+}

@@ -27,26 +27,28 @@ export function ViewerFooter({ page, playback, share }: ViewerFooterProps) {
                 <Text variant="secondary" className="grow pl-1 opacity-80">
                     {t('viewer.position', { position: itemIndex + 1, total: section.items.length })}
                 </Text>
-                {item.kind === 'live' && (
+                <View className="flex-row gap-2">
+                    {item.kind === 'live' && (
+                        <Button
+                            variant={playback.isPlaying ? 'primary' : 'secondary'}
+                            icon={CircleDotDashed}
+                            label={t('viewer.live')}
+                            aria-label={t(
+                                `viewer.actions.${playback.isPlaying ? 'stop' : 'play'}LivePhoto`
+                            )}
+                            isLoading={playback.status === 'loading'}
+                            onPress={playback.togglePlaying}
+                            className="min-h-12 rounded-full px-4"
+                        />
+                    )}
                     <Button
-                        variant={playback.isPlaying ? 'primary' : 'secondary'}
-                        icon={CircleDotDashed}
-                        label={t('viewer.live')}
-                        aria-label={t(
-                            `viewer.actions.${playback.isPlaying ? 'stop' : 'play'}LivePhoto`
-                        )}
-                        isLoading={playback.status === 'loading'}
-                        onPress={playback.togglePlaying}
-                        className="min-h-12 rounded-full px-4"
+                        icon={ShareIcon}
+                        label={t('viewer.share')}
+                        isLoading={share.isBusy}
+                        onPress={share.start}
+                        className="min-h-12 rounded-full"
                     />
-                )}
-                <Button
-                    icon={ShareIcon}
-                    label={t('viewer.share')}
-                    isLoading={share.isBusy}
-                    onPress={share.start}
-                    className="min-h-12 rounded-full"
-                />
+                </View>
             </View>
         </>
     );

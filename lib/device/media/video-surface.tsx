@@ -53,15 +53,18 @@ export function VideoSurface({
 
     useEventListener(player, 'statusChange', ({ status }) => {
         if (status === 'error') onError();
-        // The status returns to readyToPlay after each seek.
-        if (status !== 'readyToPlay' || hasStartedRef.current) return;
-        hasStartedRef.current = true;
+        if (status !== 'readyToPlay') return;
         onReady(player.duration);
-        player.play();
+        // The status returns to readyToPlay after each seek.
+        if (!hasStartedRef.current) player.play();
+        hasStartedRef.current = true;
     });
     useEventListener(player, 'playingChange', ({ isPlaying }) => onPlayingChange(isPlaying));
     useEventListener(player, 'timeUpdate', ({ currentTime }) => onProgress(currentTime));
-    useEventListener(player, 'playToEnd', onEnd);
+    useEventListener(player, 'playToEnd', () => {
+        // Android also reports the end of the empty playlist that a new player starts with.
+        if (hasStartedRef.current) onEnd();
+    });
 
     useImperativeHandle(ref, () => ({
         play: () => player.play(),
