@@ -2,7 +2,7 @@ const STEP_COUNT = 12;
 const STEP_DURATION_MS = 16;
 
 /** Moves one finger along each `[start, end]` path. Points are `[x, y]`. */
-export async function moveFingers(page, paths, { holdMs = 0 } = {}) {
+async function moveFingers(page, paths, { holdMs = 0 } = {}) {
     const session = await page.context().newCDPSession(page);
     const dispatchTouch = (type, fraction) =>
         session.send('Input.dispatchTouchEvent', {

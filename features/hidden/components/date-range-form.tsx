@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '@/components/button';
+import { ListGroup } from '@/components/list/list-group';
 import { Text } from '@/components/text';
 import { formatFullDate } from '@/lib/dates/format-date';
 import { type LocalDate, parseLocalDate, toLocalDate } from '@/lib/dates/local-date';
@@ -66,8 +67,12 @@ export function DateRangeForm() {
     }
 
     return (
-        <View className="gap-2">
-            <View className="rounded-card bg-card px-4">
+        <ListGroup
+            title={t('hidden.form.title')}
+            footer={t('hidden.form.note')}
+            notice={isError && <WriteFailureNotice operation="hide" onRetry={submitRange} />}
+        >
+            <View className="px-3.5">
                 <DateField
                     bound="start"
                     date={range?.startDate}
@@ -85,14 +90,10 @@ export function DateRangeForm() {
                         label={t('hidden.form.submit')}
                         isLoading={isPending}
                         onPress={submitRange}
-                        className="mb-4 mt-1"
+                        className="mb-3.5 mt-1"
                     />
                 )}
             </View>
-            {isError && <WriteFailureNotice operation="hide" onRetry={submitRange} />}
-            <Text variant="caption" color="muted" className="px-4">
-                {t('hidden.form.note')}
-            </Text>
-        </View>
+        </ListGroup>
     );
 }

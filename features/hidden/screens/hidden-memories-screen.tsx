@@ -16,25 +16,15 @@ import { createHiddenFilter } from '../hidden-entry';
 import { useHiddenAssetSync } from '../hooks/use-hidden-asset';
 import { useHiddenEntries, useRestoreMutation } from '../hooks/use-hidden-entries';
 
-function GroupTitle({ title }: { title: string }) {
-    return (
-        <Text
-            role="heading"
-            variant="caption"
-            weight="semibold"
-            color="muted"
-            className="px-4 pb-2"
-        >
-            {title}
-        </Text>
-    );
-}
-
 function ListPlaceholder({ query }: { query: ReturnType<typeof useHiddenEntries> }) {
     const { t } = useTranslation();
     if (query.isPending) {
         return (
-            <Skeleton role="progressbar" aria-label={t('hidden.list.loading')} className="h-20" />
+            <Skeleton
+                role="progressbar"
+                aria-label={t('hidden.list.loading')}
+                className="mt-6 h-20"
+            />
         );
     }
     if (query.isError) {
@@ -76,12 +66,20 @@ export function HiddenMemoriesScreen() {
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom }}
                 ListHeaderComponent={
-                    <>
-                        <GroupTitle title={t('hidden.form.title')} />
+                    <View className="gap-6 pb-1.5">
                         <DateRangeForm />
-                        <View className="h-6" />
-                        {entries.length > 0 && <GroupTitle title={t('hidden.list.title')} />}
-                    </>
+                        {entries.length > 0 && (
+                            <Text
+                                role="heading"
+                                variant="caption"
+                                weight="semibold"
+                                color="muted"
+                                className="px-3.5"
+                            >
+                                {t('hidden.list.title')}
+                            </Text>
+                        )}
+                    </View>
                 }
                 ListEmptyComponent={<ListPlaceholder query={query} />}
                 renderItem={({ item: entry }) => (

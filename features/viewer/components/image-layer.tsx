@@ -18,8 +18,6 @@ export function ImageLayer({ uri, frame, resolution = 1, ...props }: ImageLayerP
     return (
         <Image
             source={{ uri }}
-            alt=""
-            accessible={false}
             // A disk cache would keep copies of photos that the user deletes.
             cachePolicy="memory"
             contentFit="contain"

@@ -26,7 +26,7 @@ export function StageTransition({ transition, frame, tile, children }: StageTran
     const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: geometry.get().scale }] }));
 
     return (
-        <Animated.View testID="stage-clip" style={[styles.clip, clipStyle]}>
+        <Animated.View aria-hidden testID="stage-clip" style={[styles.clip, clipStyle]}>
             <Animated.View style={[{ width: stage.width, height: stage.height }, scaleStyle]}>
                 {children}
             </Animated.View>
