@@ -1,6 +1,11 @@
 import { subDays } from 'date-fns/subDays';
+import { subYears } from 'date-fns/subYears';
 import { type FulfilmentEvent, fulfilInFakeStore, payInFakeStore } from '@/dev/fake-store-client';
-import { createSampleAssets, type SampleName } from '@/dev/sample-library/sample-assets';
+import {
+    createSampleAsset,
+    createSampleAssets,
+    type SampleName,
+} from '@/dev/sample-library/sample-assets';
 import { sampleFiles } from '@/dev/sample-library/sample-files';
 import { markUploading, saveDraft, saveServerOrders } from '@/features/orders/order-repository';
 import { getLargestCrop } from '@/features/puzzle/crop-geometry';
@@ -77,6 +82,9 @@ export const orderingScenarios: Record<string, Scenario> = {
                 await context.services.orderService.listOrders()
             );
         },
+    },
+    'high-resolution-photo': {
+        loadAssets: (today) => [createSampleAsset('nuthatch', subYears(today, 3), 'nuthatch')],
     },
     'original-download-failure': {
         state: { cloudDownloadResult: 'failure' },

@@ -1,7 +1,7 @@
 import type { Crop, Size } from '@/lib/api/order-types';
 
-// Each function returns an integer crop inside the photo, at the print's ratio. All run on the UI
-// thread as worklets, which are not hoisted: a function must be declared before its callers.
+// Every returned crop is whole pixels, inside the photo and at the print's ratio. Gestures call
+// these functions on the UI thread. Worklets are not hoisted, so each precedes its callers.
 
 /** The smallest crop's width, as a fraction of the largest crop's. */
 const MIN_WIDTH_FRACTION = 0.2;

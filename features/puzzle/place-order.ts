@@ -68,8 +68,8 @@ async function uploadDraft(context: PlacementContext, { localId, design }: Draft
         await saveUploadKey(database, localId, uploadKey);
         return uploadKey;
     } finally {
-        await resetInterruptedUploads(database);
         services.printFiles.deleteFiles();
+        await resetInterruptedUploads(database);
     }
 }
 

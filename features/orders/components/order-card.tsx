@@ -39,15 +39,17 @@ export const OrderCard = memo(function OrderCard(props: OrderActionsProps) {
     const { order } = props;
     return (
         <View className="mb-3 gap-3 rounded-card bg-card p-3.5">
-            <View accessible className="flex-row items-center gap-3.5">
+            <View accessible className="flex-row gap-3.5">
                 <Thumbnail uri={order.thumbnail} />
                 <View className="flex-1 gap-0.5">
-                    <Text weight="semibold">{t('puzzle.pieces', { pieces: order.pieces })}</Text>
+                    <View className="flex-row flex-wrap justify-between gap-x-3">
+                        <Text weight="semibold">
+                            {t('puzzle.pieces', { pieces: order.pieces })}
+                        </Text>
+                        <Text>{formatPrice(order.priceCents)}</Text>
+                    </View>
                     <Text variant="secondary" color="muted">
-                        {t('orders.dateAndPrice', {
-                            date: formatFullDate(toLocalDate(Date.parse(order.createdAt))),
-                            price: formatPrice(order.priceCents),
-                        })}
+                        {formatFullDate(toLocalDate(Date.parse(order.createdAt)))}
                     </Text>
                     <Text variant="secondary" weight="semibold" color={STATUS_COLORS[order.status]}>
                         {t(`orders.status.${order.status}`)}

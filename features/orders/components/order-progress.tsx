@@ -18,10 +18,11 @@ export function OrderProgress({ status }: { status: OrderStatus }) {
                 step: stepIndex + 1,
                 stepCount: FULFILMENT_STATUSES.length,
             })}
-            className="flex-row flex-wrap gap-x-1 gap-y-3 pt-1"
+            className="-mr-1 flex-row flex-wrap gap-y-3 pt-1"
         >
+            {/* Each step takes a quarter of the row, or more when large text needs it. */}
             {FULFILMENT_STATUSES.map((step, index) => (
-                <View key={step} className="min-w-[3.9rem] flex-1 gap-1.5">
+                <View key={step} className="min-w-[24.9%] grow gap-1.5 pr-1">
                     <View
                         className={mergeClasses(
                             'h-1 rounded-full',

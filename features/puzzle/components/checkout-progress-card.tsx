@@ -49,7 +49,7 @@ export function CheckoutProgressCard(props: { progress: CheckoutProgress; onCanc
         <View className="min-h-[70px] justify-center rounded-card bg-card py-1 pr-1 pl-4">
             <View className="flex-row items-center gap-3">
                 {step !== 'uploading' && <ActivityIndicator aria-hidden color={colors.muted} />}
-                <Text variant="secondary" weight="semibold" className="flex-1 py-2 tabular-nums">
+                <Text variant="secondary" weight="semibold" className="flex-1 py-2">
                     {t(`puzzle.progress.${step}`, { percent })}
                 </Text>
                 {canCancel && (

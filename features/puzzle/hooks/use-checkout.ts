@@ -26,17 +26,13 @@ export function useCheckout() {
             placeOrder({ services, database, signal, onProgress: setProgress }, request),
         onSettled: () => queryClient.invalidateQueries({ queryKey: ORDERS_QUERY_KEY }),
     });
-    const payment = useMutation({ mutationFn: services.browser.openCheckout });
+    const payment = useMutation({
+        mutationFn: (checkoutUrl: string) => services.browser.openCheckout(checkoutUrl),
+        onMutate: () => setProgress({ step: 'paying' }),
+        // If the browser does not open, Orders offers "Finish checkout".
+        onSettled: () => navigation.navigate('Main', { screen: 'Orders' }, { pop: true }),
+    });
     useEffect(() => () => attemptRef.current?.abort(), []);
-
-    // Callbacks passed to `mutate` do not run after the user has left the screen.
-    function openCheckout(checkoutUrl: string) {
-        setProgress({ step: 'paying' });
-        payment.mutate(checkoutUrl, {
-            // If the browser does not open, Orders offers "Finish checkout".
-            onSettled: () => navigation.navigate('Main', { screen: 'Orders' }, { pop: true }),
-        });
-    }
 
     function start(request: Placement) {
         if (attemptRef.current) return;
@@ -44,8 +40,9 @@ export function useCheckout() {
         setProgress({ step: 'preparing' });
         placement.mutate(
             { ...request, signal: attemptRef.current.signal },
+            // Callbacks passed to `mutate` do not run after the user has left the screen.
             {
-                onSuccess: ({ checkoutUrl }) => openCheckout(checkoutUrl),
+                onSuccess: ({ checkoutUrl }) => payment.mutate(checkoutUrl),
                 onError: () => {
                     attemptRef.current = null;
                     setProgress(null);

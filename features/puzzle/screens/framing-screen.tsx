@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { ScreenFooter } from '@/components/screen';
+import { Text } from '@/components/text';
 import type { Pieces } from '@/lib/api/order-types';
 import type { PuzzleDesign, PuzzleRoutes } from '@/lib/navigation/puzzle-routes';
 import { CropEditor } from '../components/crop-editor';
@@ -28,6 +29,9 @@ function FramingEditor({ photo, pieces, onNext }: FramingEditorProps) {
     const { orientation, crop } = framing;
     return (
         <>
+            <Text aria-hidden variant="caption" color="muted" className="px-4 text-center">
+                {t('puzzle.framing.hint')}
+            </Text>
             <CropEditor photo={photo} framing={framing} />
             <ScreenFooter>
                 <View className="flex-row items-center gap-3">
