@@ -17,6 +17,8 @@ function defineState(name, scenario, ...steps) {
 const setDevice = (state) => (page) => updateDevice(page, state);
 const waitForText = (text) => (page) => page.getByText(text).waitFor();
 
+const chooseLargestSize = (page) => page.getByRole('radio', { name: /^1000 pieces/ }).click();
+
 async function throttleUploads(page) {
     const session = await page.context().newCDPSession(page);
     await session.send('Network.enable');
@@ -41,8 +43,11 @@ export const orderingStates = [
         waitForText('Ordering unavailable right now')
     ),
     defineState('puzzle-size', 'default', startPuzzle),
-    defineState('puzzle-size-all', 'high-resolution-photo', (page) =>
-        startPuzzle(page, TILES.highResolution)
+    defineState(
+        'puzzle-size-all',
+        'high-resolution-photo',
+        (page) => startPuzzle(page, TILES.highResolution),
+        chooseLargestSize
     ),
     defineState('puzzle-size-too-small', 'default', (page) => startPuzzle(page, TILES.tooSmall)),
     defineState(
@@ -62,7 +67,9 @@ export const orderingStates = [
     defineState(
         'puzzle-framing-rotate-back',
         'high-resolution-photo',
-        (page) => openFraming(page, TILES.highResolution),
+        (page) => startPuzzle(page, TILES.highResolution),
+        chooseLargestSize,
+        'Next',
         'Rotate'
     ),
     defineState('puzzle-review', 'default', openReview),

@@ -6,6 +6,9 @@ import type { PuzzleDesign } from '@/lib/navigation/puzzle-routes';
 import { getPrintSpec } from '../print-specs';
 
 const MAX_HEIGHT = 264;
+/** Small pieces get thinner cuts, which would otherwise hide the photo. */
+const LINE_WIDTH_PER_PIECE_WIDTH = 0.05;
+const MAX_LINE_WIDTH = 0.9;
 const SHADOW = '0 8px 24px rgba(0, 0, 0, 0.22)';
 
 /** One height for every size and orientation, so that choosing another moves nothing below. */
@@ -23,6 +26,7 @@ export function PuzzlePreview({ uri, design }: { uri: string; design: PuzzleDesi
     const height = usePreviewHeight();
     const scale = height / crop.h;
     const width = crop.w * scale;
+    const lineWidth = Math.min(MAX_LINE_WIDTH, (width / grid.w) * LINE_WIDTH_PER_PIECE_WIDTH);
     return (
         <View
             accessible
@@ -42,7 +46,12 @@ export function PuzzlePreview({ uri, design }: { uri: string; design: PuzzleDesi
                         height: photoSize.h * scale,
                     }}
                 />
-                <JigsawLines columnCount={grid.w} rowCount={grid.h} width={width} lineWidth={0.7} />
+                <JigsawLines
+                    columnCount={grid.w}
+                    rowCount={grid.h}
+                    width={width}
+                    lineWidth={lineWidth}
+                />
             </View>
         </View>
     );

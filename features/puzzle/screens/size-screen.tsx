@@ -22,11 +22,14 @@ import {
 } from '../print-specs';
 import type { PuzzlePhoto } from '../puzzle-photo';
 
+/** The second row, which is visible without scrolling on the smallest phone. */
+const DEFAULT_PIECES: Pieces = 252;
+
 function SizeChoice({ photo, onNext }: { photo: PuzzlePhoto; onNext: (pieces: Pieces) => void }) {
     const { t } = useTranslation();
     const { playHaptic } = useServices();
     const { data: prices } = usePrices();
-    const [chosenPieces, setChosenPieces] = useState<Pieces>();
+    const [chosenPieces, setChosenPieces] = useState(DEFAULT_PIECES);
     const { assetId, size: photoSize } = photo;
     const printablePieces = getPrintablePieces(photoSize);
     const pieces =
