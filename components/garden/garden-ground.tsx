@@ -42,6 +42,15 @@ const GRASS_PATH = [
     .map((point) => `M${point}l-4 -7m4 7v-10m0 10l4 -7`)
     .join('');
 
+// The fence stands on this hill, and the next hill covers its base.
+const FENCED_HILL_INDEX = 1;
+const FENCE_RAIL_PATH = 'M0 151H360v3H0Z';
+const FENCE_PATH =
+    FENCE_RAIL_PATH +
+    Array.from({ length: 26 }, (_, index) => `M${index * 14 + 2} 184V144l3.5 -5l3.5 5V184Z`).join(
+        ''
+    );
+
 // The R2 low-discrepancy sequence spreads any number of flowers evenly without randomness.
 const MEADOW_FLOWERS = Array.from({ length: MAX_MEADOW_FLOWER_COUNT }, (_, index) => {
     const depth = ((0.5 + index * 0.56984) % 1) ** 1.5;
@@ -94,9 +103,18 @@ export function GardenGround({ meadow, beds }: { meadow: Plant[]; beds: PlantSlo
         >
             <Path d={TREES_PATH} fill={colors.tree} />
             {HILL_RIDGES.map((ridge, index) => (
-                <Path key={ridge} d={`${ridge}V${GROUND.height}H0Z`} fill={colors.hills[index]} />
+                <G key={ridge}>
+                    <Path d={`${ridge}V${GROUND.height}H0Z`} fill={colors.hills[index]} />
+                    {index === FENCED_HILL_INDEX && <Path d={FENCE_PATH} fill={colors.fence} />}
+                </G>
             ))}
-            <Path d={GRASS_PATH} stroke={colors.grass} strokeWidth={2} strokeLinecap="round" />
+            <Path
+                d={GRASS_PATH}
+                fill="none"
+                stroke={colors.grass}
+                strokeWidth={2}
+                strokeLinecap="round"
+            />
             <Meadow plants={meadow} />
             {beds.map(({ x, y, scale }) => (
                 <G key={x} transform={`translate(${x} ${y}) scale(${scale})`}>

@@ -102,6 +102,22 @@ test('a sent petal is confirmed', async () => {
     expect(screen.getByText('Today’s petal is in')).toBeOnTheScreen();
 });
 
+test('a petal that is sent during the first read of the queue is confirmed', async () => {
+    const { device, database, services } = await renderGarden({ state: { isOnline: false } });
+    const { getFirstAsync } = database;
+    database.getFirstAsync = async (source, params) => {
+        const row = await getFirstAsync(source, params);
+        return new Promise((resolve) => setTimeout(resolve, 3000, row));
+    };
+    const grantPetal = jest.spyOn(services.gardenService, 'grantPetal');
+    grantPetal.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 2000)));
+
+    await updateDevice(device, { isOnline: true });
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Today’s petal is in')).toBeOnTheScreen();
+});
+
 test('an unearned petal leads to Today', async () => {
     await renderGarden({ state: { assets: buildThreeYears() } });
 

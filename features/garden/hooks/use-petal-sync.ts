@@ -32,11 +32,14 @@ export function usePetalSync(): void {
     const [runExclusively] = useState(() => pLimit(1));
 
     useEffect(() => {
-        const refreshQueue = () => queryClient.invalidateQueries({ queryKey: PETALS_QUERY_KEY });
+        // Both refreshes cancel first, because a read in flight may predate the change.
+        async function refreshQueue() {
+            await queryClient.cancelQueries({ queryKey: PETALS_QUERY_KEY });
+            await queryClient.invalidateQueries({ queryKey: PETALS_QUERY_KEY });
+        }
 
         async function refreshGarden() {
             const query = serverGardenQuery(database, gardenService);
-            // A request in flight may predate the new petals.
             await queryClient.cancelQueries(query);
             await queryClient.prefetchQuery(query);
         }

@@ -37,9 +37,8 @@ export function DeleteLocalData() {
 
     return (
         <>
-            <ListGroup
-                notice={successMessage && <Notice icon={CircleCheck} message={successMessage} />}
-            >
+            {successMessage && <Notice icon={CircleCheck} message={successMessage} />}
+            <ListGroup>
                 <Pressable
                     role="button"
                     onPress={openSheet}
