@@ -6,6 +6,7 @@ import {
     test,
     updateDevice,
 } from './fixtures';
+import { viewFirstMemory } from './states/membership-states';
 
 /** Returns a live list of the requests that go anywhere but the preview, as "METHOD /path". */
 function recordServerRequests(page, baseURL) {
@@ -17,14 +18,6 @@ function recordServerRequests(page, baseURL) {
         }
     });
     return requests;
-}
-
-async function viewFirstMemory(page) {
-    await page
-        .getByRole('button', { name: /^Photo, / })
-        .first()
-        .click();
-    await pressButton(page, 'Close');
 }
 
 test('subscribing removes the ads and plants the first petal', async ({ page }) => {

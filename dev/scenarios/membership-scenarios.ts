@@ -2,7 +2,6 @@ import { subDays } from 'date-fns/subDays';
 import { createActiveStatus } from '@/dev/fakes/membership/fake-billing';
 import { createGarden } from '@/dev/fakes/membership/fake-garden-service';
 import { saveCachedGarden } from '@/features/garden/garden-repository';
-import { queuePetal } from '@/features/garden/petal-repository';
 import { saveSubscription } from '@/features/subscription/subscription-repository';
 import { addLocalDays, toLocalDate } from '@/lib/dates/local-date';
 import type { Garden } from '@/lib/services/membership-services';
@@ -24,13 +23,15 @@ function seedSubscription({ database }: SeedContext): Promise<void> {
     });
 }
 
-/** A subscriber whose queue holds `petalCount` past dates, which the app then sends. */
+/** A subscriber with `petalCount` petals on the server. The preview also starts without one. */
 function createSubscriberScenario(petalCount: number): Scenario {
     return {
         state: subscriberState,
         async seed(context) {
             await seedSubscription(context);
-            for (const date of getPastDates(petalCount)) await queuePetal(context.database, date);
+            await Promise.allSettled(
+                getPastDates(petalCount).map(context.services.gardenService.grantPetal)
+            );
         },
     };
 }

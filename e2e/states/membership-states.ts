@@ -3,6 +3,14 @@ import { openDrawerScreen, pressButton, updateDevice } from '../fixtures';
 const openGarden = (page) => openDrawerScreen(page, 'Garden');
 const openSettings = (page) => openDrawerScreen(page, 'Settings');
 
+export async function viewFirstMemory(page) {
+    await page
+        .getByRole('button', { name: /^Photo, / })
+        .first()
+        .click();
+    await pressButton(page, 'Close');
+}
+
 async function openSubscription(page) {
     await openSettings(page);
     await page.getByRole('button', { name: /^Perennial Plus/ }).click();
@@ -34,6 +42,11 @@ async function openDeleteSheet(page) {
 }
 
 export const membershipStates = [
+    {
+        name: 'subscription-ad-card',
+        scenario: 'default',
+        prepare: (page) => page.getByText('Slow Morning Coffee').first().scrollIntoViewIfNeeded(),
+    },
     { name: 'garden-teaser', scenario: 'default', prepare: openGarden },
     { name: 'garden-teaser-expired', scenario: 'subscription-expired', prepare: openGarden },
     { name: 'garden-empty', scenario: 'subscriber-new', prepare: openGarden },
@@ -61,7 +74,8 @@ export const membershipStates = [
         name: 'garden-petal-waiting',
         scenario: 'subscriber-offline',
         async prepare(page) {
-            await updateDevice(page, { assets: [], isOnline: true, isServerReachable: false });
+            await updateDevice(page, { isOnline: true, isServerReachable: false });
+            await viewFirstMemory(page);
             await openGarden(page);
             await page.getByText('Today’s petal is waiting to be sent').waitFor();
         },

@@ -116,6 +116,19 @@ describe('Delete local data', () => {
         });
     });
 
+    test('confirming deletes the temporary copies of photos', async () => {
+        const { device } = await openConfirmation();
+        await updateDevice(device, {
+            shareCopyCount: 2,
+            exportedFiles: { 'file:///crop.jpg': {} },
+        });
+
+        await pressButton('Delete');
+
+        expect(device.getState().shareCopyCount).toBe(0);
+        expect(device.getState().exportedFiles).toEqual({});
+    });
+
     test('hidden memories show again', async () => {
         await openConfirmation();
 

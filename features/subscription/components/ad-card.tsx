@@ -13,7 +13,7 @@ function AdFrame({ children }: { children: ReactNode }) {
     return (
         <View className="mt-6 rounded-collage bg-control px-4 pb-4">
             <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                <Text variant="caption" weight="semibold" color="muted">
+                <Text variant="caption" weight="semibold" color="muted" className="py-3">
                     {t('subscription.ad.label')}
                 </Text>
                 <Pressable
