@@ -2,11 +2,18 @@ import { test as baseTest, expect } from '@playwright/test';
 
 export { expect };
 
-/** Fails each test during which the page throws. */
+/** Fails each test during which the page throws or logs a warning. */
 export const test = baseTest.extend({
     page: async ({ page }, use) => {
         const errorMessages = [];
         page.on('pageerror', (error) => errorMessages.push(error.message));
+        page.on('console', (message) => {
+            const isProblem = message.type() === 'warning' || message.type() === 'error';
+            // Chromium logs each failed request, and several tests make requests fail.
+            if (isProblem && !message.text().startsWith('Failed to load resource')) {
+                errorMessages.push(message.text());
+            }
+        });
         await use(page);
         expect(errorMessages).toEqual([]);
     },

@@ -1,4 +1,3 @@
-import './setup-bottom-sheet';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAsset } from './assets';
 import { pressButton, pressElement, renderApp } from './render-app';

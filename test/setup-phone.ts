@@ -15,6 +15,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
         measureItemLayout: () => ({ ...viewport, height: 300 }),
     };
 });
+// React Native warns when the drawer library reads its deprecated InteractionManager export.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));
 require('react-native-reanimated').setUpTests();
 
 const { Dimensions, View } = require('react-native');

@@ -1,9 +1,9 @@
 import type { PuzzleDesign } from '@/lib/navigation/puzzle-routes';
+import { runWithTimeout } from '@/lib/run-with-timeout';
 import type { PrintFile } from '@/lib/services/ordering-services';
 import type { Services } from '@/lib/services/services';
 import { OrderError, rethrowAs } from './order-failure';
 import { isSameSize, loadPuzzlePhoto, type PuzzlePhoto } from './puzzle-photo';
-import { runWithTimeout } from './run-with-timeout';
 
 const MAX_UPLOAD_BYTES = 50 * 1024 * 1024;
 const DOWNLOAD_TIMEOUT_MS = 120_000;

@@ -1,4 +1,3 @@
-import '@/test/setup-bottom-sheet';
 import { screen } from '@testing-library/react-native';
 import { insertHiddenEntry } from '@/features/hidden/hidden-repository';
 import { ACTIVE_STATUS, buildThreeYears, renderSubscriberApp } from '@/test/membership';

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { runWithTimeout } from '@/lib/run-with-timeout';
 import type { ShareCopy } from '@/lib/services/media-services';
 import { useServices } from '@/lib/services/services-context';
-import { withTimeout } from '@/lib/with-timeout';
 
 const COPY_TIMEOUT_MS = 120_000;
 
@@ -11,7 +11,8 @@ export type Share = ReturnType<typeof useShare>;
 export function useShare(assetId: string) {
     const { sharing } = useServices();
     const copyMutation = useMutation({
-        mutationFn: (id: string) => withTimeout(sharing.createCopy(id), COPY_TIMEOUT_MS),
+        mutationFn: (id: string) =>
+            runWithTimeout({ timeoutMs: COPY_TIMEOUT_MS }, () => sharing.createCopy(id)),
     });
     const sheetMutation = useMutation({
         mutationFn: (copy: ShareCopy) => sharing.presentSheet(copy),

@@ -1,4 +1,3 @@
-import '@/test/setup-bottom-sheet';
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '@/test/render-app';
 import { renderPicker } from '@/test/render-picker';

@@ -1,4 +1,3 @@
-import '@/test/setup-bottom-sheet';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { pressButton } from '@/test/render-app';

@@ -6,10 +6,10 @@ interface TaskControls {
 
 /** Rejects after `timeoutMs` or when `signal` aborts, even if `task` never settles. */
 export async function runWithTimeout<Result>(
-    { timeoutMs, signal }: { timeoutMs: number; signal: AbortSignal },
+    { timeoutMs, signal }: { timeoutMs: number; signal?: AbortSignal },
     task: (controls: TaskControls) => Promise<Result>
 ): Promise<Result> {
-    if (signal.aborted) throw new Error('The signal aborted before the task started');
+    if (signal?.aborted) throw new Error('The signal aborted before the task started');
     const controller = new AbortController();
     const abort = () => controller.abort();
     const aborted = new Promise<never>((_resolve, reject) => {
@@ -23,11 +23,11 @@ export async function runWithTimeout<Result>(
         timer = setTimeout(abort, timeoutMs);
     }
 
-    signal.addEventListener('abort', abort);
+    signal?.addEventListener('abort', abort);
     try {
         return await Promise.race([task({ signal: controller.signal, restartTimeout }), aborted]);
     } finally {
         clearTimeout(timer);
-        signal.removeEventListener('abort', abort);
+        signal?.removeEventListener('abort', abort);
     }
 }
