@@ -2,8 +2,10 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { Suspense, use } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Platform } from 'react-native';
 import { App } from '@/app/app';
+import { PreviewFailure } from './preview/preview-failure';
 import { PreviewFrame } from './preview/preview-frame';
 import { selectScenario } from './preview/scenario-selection';
 import { startPreview } from './preview/start-preview';
@@ -30,8 +32,10 @@ function PreviewApp() {
 
 registerRootComponent(() => (
     <PreviewFrame>
-        <Suspense>
-            <PreviewApp />
-        </Suspense>
+        <ErrorBoundary FallbackComponent={PreviewFailure}>
+            <Suspense>
+                <PreviewApp />
+            </Suspense>
+        </ErrorBoundary>
     </PreviewFrame>
 ));

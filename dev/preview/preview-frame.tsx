@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { scenarios } from '@/dev/scenarios';
 import { palettes } from '@/theme/colors';
-import { fontFamilies } from '@/theme/metrics';
 import { selectScenario } from './scenario-selection';
 
 const MIN_FRAMED_WIDTH = 760;
@@ -38,17 +37,17 @@ const styles = StyleSheet.create({
         padding: 16,
         backgroundColor: palettes.dark.border,
     },
-    phone: { width: 390, height: '100%', maxHeight: 844, borderRadius: 28, overflow: 'hidden' },
+    phone: { width: 390, height: '100%', maxHeight: 844, borderRadius: 16, overflow: 'hidden' },
     links: { flexGrow: 0, maxHeight: '100%' },
     heading: {
         marginBottom: 8,
-        fontFamily: fontFamilies['inter-bold'],
+        fontWeight: '700',
         fontSize: 17,
         color: palettes.dark.foreground,
     },
     link: {
         paddingVertical: 4,
-        fontFamily: fontFamilies.inter,
+
         fontSize: 14,
         color: palettes.dark.muted,
     },
