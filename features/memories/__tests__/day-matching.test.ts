@@ -80,6 +80,22 @@ describe('capture dates', () => {
         expect(queryAssets).toHaveBeenCalledTimes(3);
     });
 
+    test.each(['1970-01-01T00:00Z', '1904-01-01T00:00Z'])(
+        'the missing date %s adds one query, not one per year',
+        async (epoch) => {
+            const source = await createScannedSource([
+                buildAsset('missing-date', epoch),
+                buildAsset('valid', '2025-01-10T12:00'),
+            ]);
+            const queryAssets = jest.spyOn(source.photoLibrary, 'queryAssets');
+
+            const sections = await loadDay(source, { date: '2027-01-10', today: '2027-01-10' });
+
+            expect(sections).toMatchObject([{ items: [{ assetId: 'valid' }] }]);
+            expect(queryAssets).toHaveBeenCalledTimes(4);
+        }
+    );
+
     test('a scan dated 1965 is shown', async () => {
         const source = await createScannedSource([buildAsset('scan', '1965-01-10T12:00')]);
 

@@ -1,7 +1,13 @@
 import { addLocalDays, type LocalDate } from '@/lib/dates/local-date';
-import type { LibraryAsset } from '@/lib/services/photo-library';
+import type { LibraryAsset, PhotoLibrary } from '@/lib/services/photo-library';
 import { hasScreenshotName } from '../rules/asset-exclusions';
-import { isPlausibleInstant, MAX_INSTANT, MIN_INSTANT } from '../rules/capture-date';
+import {
+    findNearbyEpoch,
+    isPlausibleInstant,
+    MAX_INSTANT,
+    MAX_UTC_OFFSET_MS,
+    MIN_INSTANT,
+} from '../rules/capture-date';
 import { getInstantWindow, getMatchingMonthDays, getMonthDay } from '../rules/day-matching';
 import type { MemorySource } from './memory-source';
 import { loadUndatedAssets } from './undated-index';
@@ -15,16 +21,20 @@ interface CandidateQuery {
     latestYear: number;
 }
 
+/** Skips the instants that stand for a missing date, which would add a query per year since. */
+async function findOldestInstant(photoLibrary: PhotoLibrary, start: number): Promise<number> {
+    const [oldestAsset] = await photoLibrary.queryAssets({ start, end: MAX_INSTANT, limit: 1 });
+    const instant = oldestAsset?.creationTime ?? MAX_INSTANT;
+    const epoch = findNearbyEpoch(instant);
+    if (epoch === undefined) return instant;
+    return findOldestInstant(photoLibrary, epoch + MAX_UTC_OFFSET_MS + 1);
+}
+
 async function queryDatedAssets(
     { photoLibrary }: MemorySource,
     { firstDate, lastDate, latestYear }: CandidateQuery
 ): Promise<LibraryAsset[]> {
-    const [oldestAsset] = await photoLibrary.queryAssets({
-        start: MIN_INSTANT,
-        end: MAX_INSTANT,
-        limit: 1,
-    });
-    const oldestInstant = oldestAsset?.creationTime ?? MAX_INSTANT;
+    const oldestInstant = await findOldestInstant(photoLibrary, MIN_INSTANT);
     const range = {
         first: getMonthDay(firstDate),
         last: getMatchingMonthDays(lastDate).at(-1) ?? getMonthDay(lastDate),

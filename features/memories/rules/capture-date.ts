@@ -25,12 +25,17 @@ export interface CaptureDate {
 
 type DateSources = Pick<LibraryAsset, 'creationTime' | 'modificationTime' | 'filename'>;
 
+/** Returns the epoch that `instant` stands for in some time zone, if there is one. */
+export function findNearbyEpoch(instant: number): number | undefined {
+    return EPOCH_INSTANTS.find((epoch) => Math.abs(instant - epoch) <= MAX_UTC_OFFSET_MS);
+}
+
 export function isPlausibleInstant(instant: number | null): instant is number {
     return (
         instant !== null &&
         instant >= MIN_INSTANT &&
         instant < MAX_INSTANT &&
-        EPOCH_INSTANTS.every((epoch) => Math.abs(instant - epoch) > MAX_UTC_OFFSET_MS)
+        findNearbyEpoch(instant) === undefined
     );
 }
 

@@ -110,7 +110,10 @@ export function createPhotoLibrary(): PhotoLibrary {
                 .lt(AssetField.CREATION_TIME, end)
                 .orderBy({ key: AssetField.CREATION_TIME, ascending: true });
             const rows = await (limit === undefined ? query : query.limit(limit)).exeForMetadata();
-            return rows.map(toLibraryAsset);
+            // Android matches a stored creation time of 0 against the range, but returns it as null.
+            return rows.map((row) =>
+                toLibraryAsset({ ...row, creationTime: row.creationTime ?? 0 })
+            );
         },
         async listAssets({ offset, limit }) {
             const rows = await createMediaQuery()

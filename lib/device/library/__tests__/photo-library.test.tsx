@@ -106,10 +106,18 @@ test('a page has no date predicate, so it includes undated assets', async () => 
 });
 
 test('a row uses its id as the image source', async () => {
-    mockNative.rows = [{ id: 'ph://1', mediaType: 'video', duration: 12_000, creationTime: null }];
+    mockNative.rows = [{ id: 'ph://1', mediaType: 'video', duration: 12_000, creationTime: 0 }];
 
     expect(await photoLibrary.queryAssets({ start: 0, end: 1 })).toEqual([
-        { id: 'ph://1', uri: 'ph://1', mediaType: 'video', durationMs: 12_000, creationTime: null },
+        { id: 'ph://1', uri: 'ph://1', mediaType: 'video', durationMs: 12_000, creationTime: 0 },
+    ]);
+});
+
+test('a range query reports the creation time 0, which Android returns as null', async () => {
+    mockNative.rows = [{ id: 'content://media/1', mediaType: 'image', creationTime: null }];
+
+    expect(await photoLibrary.queryAssets({ start: -1, end: 1 })).toMatchObject([
+        { creationTime: 0 },
     ]);
 });
 
