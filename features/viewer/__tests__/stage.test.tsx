@@ -47,6 +47,14 @@ describe('zoom', () => {
         expect(getLargestImageWidth() * 3).toBeCloseTo(4096);
     });
 
+    test('leaves the images untransformed, since iOS decodes at the transformed size', async () => {
+        await openViewer();
+
+        await runAction('Zoom in');
+
+        expect(listPageImages().filter(({ props }) => props.style.transform)).toHaveLength(0);
+    });
+
     test('disables swiping and dragging to close', async () => {
         await openViewer();
 

@@ -1,4 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
+import { View } from 'react-native';
 import type { Size } from '../stage-geometry';
 
 interface ImageLayerProps extends Pick<ImageProps, 'onLoad' | 'onError'> {
@@ -9,28 +10,33 @@ interface ImageLayerProps extends Pick<ImageProps, 'onLoad' | 'onError'> {
 }
 
 /**
- * An image that fills a parent of size `frame`. Both platforms decode at layout size and ignore
- * transforms, so the layout size sets the resolution and a transform restores the visible size.
+ * An image that fills a parent of size `frame`. Its layout size sets the resolution, and a
+ * transform restores the visible size.
  */
 export function ImageLayer({ uri, frame, resolution = 1, ...props }: ImageLayerProps) {
     const width = frame.width * resolution;
     const height = frame.height * resolution;
     return (
-        <Image
-            source={{ uri }}
-            // A disk cache would keep copies of photos that the user deletes.
-            cachePolicy="memory"
-            contentFit="contain"
-            accessibilityIgnoresInvertColors
+        // The transform is on a parent: on the image itself, it would scale what iOS decodes.
+        <View
             style={{
                 position: 'absolute',
                 left: (frame.width - width) / 2,
                 top: (frame.height - height) / 2,
-                width,
-                height,
                 transform: [{ scale: 1 / resolution }],
             }}
-            {...props}
-        />
+        >
+            <Image
+                source={{ uri }}
+                // Without it, the previous image stays visible until a new `uri` has loaded.
+                recyclingKey={uri}
+                // A disk cache would keep copies of photos that the user deletes.
+                cachePolicy="memory"
+                contentFit="contain"
+                accessibilityIgnoresInvertColors
+                style={{ width, height }}
+                {...props}
+            />
+        </View>
     );
 }
