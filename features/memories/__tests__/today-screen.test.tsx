@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { createFakeDevice } from '@/dev/fakes/fake-device';
 import { createFakeAsset } from '@/dev/fakes/library/fake-asset';
+import { createFakePhotoLibrary } from '@/dev/fakes/library/fake-photo-library';
 import { buildAsset, buildAssets } from '@/test/assets';
 import {
     advanceTime,
@@ -107,6 +108,21 @@ describe('refresh', () => {
         expect(screen.queryByRole('alert')).toBeNull();
     });
 
+    test('a slow load ends while library events keep arriving', async () => {
+        const device = createFakeDevice({ assets });
+        const photoLibrary = createFakePhotoLibrary(device);
+        const { queryAssets } = photoLibrary;
+        photoLibrary.queryAssets = (query) =>
+            new Promise((resolve) => setTimeout(resolve, 1000, queryAssets(query)));
+        await renderApp({ device, services: { photoLibrary } });
+
+        for (let eventCount = 0; eventCount < 5; eventCount++) {
+            await updateDevice(device, { assets: [...assets] });
+        }
+
+        expect(getSectionTitles()).toEqual(['2 years ago']);
+    });
+
     test('an undated photo appears once the background scan has found it', async () => {
         await renderApp({
             state: {
@@ -186,6 +202,15 @@ describe('another date', () => {
         await openJanuary(4);
 
         expect(screen.queryByRole('img', { name: 'A seed' })).toBeNull();
+    });
+
+    test('gives way to the new day on the next morning', async () => {
+        await openJanuary(4);
+
+        jest.setSystemTime(new Date('2027-01-11T08:00'));
+        await returnToForeground();
+
+        expect(screen.getByRole('heading', { name: 'January 11' })).toBeOnTheScreen();
     });
 
     test('offers the way back to today', async () => {

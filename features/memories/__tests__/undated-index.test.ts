@@ -29,6 +29,21 @@ test('an interrupted scan resumes at the next page', async () => {
     expect(listAssets.mock.calls).toEqual([[{ offset: SCAN_PAGE_SIZE, limit: SCAN_PAGE_SIZE }]]);
 });
 
+test('the scan reads no further page until the reload after a change has ended', async () => {
+    const { source, photoLibrary } = await createLibrary([UNDATED_PHOTO, ...FULL_PAGE]);
+    const listAssets = jest.spyOn(photoLibrary, 'listAssets');
+    let pageCountAfterReload = 0;
+
+    await scanLibrary(source, {
+        async onIndexChange() {
+            await loadAssetIds(source, '2027-03-14');
+            pageCountAfterReload = listAssets.mock.calls.length;
+        },
+    });
+
+    expect(pageCountAfterReload).toBe(1);
+});
+
 test('a failed index write is repeated by the next scan', async () => {
     const { source, database } = await createLibrary([UNDATED_PHOTO, ...FULL_PAGE]);
     database.failurePattern = /INSERT INTO undated_assets/;

@@ -1,25 +1,16 @@
 import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useHiddenRevision } from '@/features/hidden';
 import { hasLibraryAccess, usePhotoAccess } from '@/features/permission';
 import { addLocalDays } from '@/lib/dates/local-date';
 import { useToday } from '@/lib/hooks/use-today';
 import { scanUndatedAssets } from '../library/undated-index';
-import { dayQuery, refreshMemories } from './memory-queries';
+import { applyHiddenEntries, dayQuery, refreshMemories } from './memory-queries';
 import { useMemorySource } from './memory-source-context';
+import { useChangeEffect } from './use-change-effect';
 
 const LIBRARY_CHANGE_DELAY_MS = 300;
 const SCAN_QUERY_KEY = ['undated-scan'];
-
-function useRefreshOnChange(value: unknown): void {
-    const queryClient = useQueryClient();
-    const previousValue = useRef(value);
-    useEffect(() => {
-        const hasChanged = previousValue.current !== undefined && previousValue.current !== value;
-        previousValue.current = value;
-        if (hasChanged) refreshMemories(queryClient);
-    }, [queryClient, value]);
-}
 
 /** Subscribes only with access, because subscribing can open the permission prompt on iOS. */
 function useRefreshOnLibraryEvents(hasAccess: boolean): void {
@@ -28,13 +19,19 @@ function useRefreshOnLibraryEvents(hasAccess: boolean): void {
     useEffect(() => {
         if (!hasAccess) return;
         let timer: ReturnType<typeof setTimeout> | undefined;
+        let latestRefresh = Promise.resolve();
         function refresh() {
-            timer = undefined;
-            refreshMemories(queryClient);
+            latestRefresh = refreshMemories(queryClient);
             queryClient.invalidateQueries({ queryKey: SCAN_QUERY_KEY });
         }
+        // A refresh cancels the loads of the previous one, so during a cloud sync none would end.
+        async function refreshAfterLatest() {
+            await latestRefresh;
+            timer = undefined;
+            refresh();
+        }
         const unsubscribeFromLibrary = photoLibrary.subscribe(() => {
-            timer ??= setTimeout(refresh, LIBRARY_CHANGE_DELAY_MS);
+            timer ??= setTimeout(refreshAfterLatest, LIBRARY_CHANGE_DELAY_MS);
         });
         const unsubscribeFromFocus = focusManager.subscribe((isFocused) => isFocused && refresh());
         return () => {
@@ -71,8 +68,10 @@ function useBackgroundReads(hasAccess: boolean): void {
 /** Keeps the loaded days in step with the library. Mounted once, by the app. */
 export function useLibrarySync(): void {
     const access = usePhotoAccess();
-    useRefreshOnChange(access);
-    useRefreshOnChange(useHiddenRevision());
+    const source = useMemorySource();
+    const queryClient = useQueryClient();
+    useChangeEffect(access, () => refreshMemories(queryClient));
+    useChangeEffect(useHiddenRevision(), () => applyHiddenEntries(queryClient, source));
     useRefreshOnLibraryEvents(hasLibraryAccess(access));
     useBackgroundReads(hasLibraryAccess(access));
 }

@@ -62,7 +62,8 @@ async function loadStartOffset({ database }: MemorySource, today: LocalDate): Pr
 interface ScanOptions {
     today: LocalDate;
     signal: AbortSignal;
-    onIndexChange: () => void;
+    /** The scan waits for it, so that the next page does not cancel the reload that it starts. */
+    onIndexChange: () => Promise<void>;
 }
 
 export async function scanUndatedAssets(
@@ -73,7 +74,7 @@ export async function scanUndatedAssets(
     let isComplete = false;
     while (!isComplete && !signal.aborted) {
         const page = await source.photoLibrary.listAssets({ offset, limit: SCAN_PAGE_SIZE });
-        if ((await indexPage(source, page)) > 0) onIndexChange();
+        if ((await indexPage(source, page)) > 0) await onIndexChange();
         offset += page.length;
         isComplete = page.length < SCAN_PAGE_SIZE;
         await source.database.runAsync(

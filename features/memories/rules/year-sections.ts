@@ -50,6 +50,16 @@ export function groupByYear(items: MediaItem[], currentYear: number): YearSectio
     return sections.reverse();
 }
 
+/** Also removes each section that has no item left. */
+export function removeItems(
+    sections: YearSection[],
+    isRemoved: (item: MediaItem) => boolean
+): YearSection[] {
+    return sections
+        .map((section) => ({ ...section, items: section.items.filter((item) => !isRemoved(item)) }))
+        .filter(({ items }) => items.length > 0);
+}
+
 export function countItems(sections: YearSection[]): number {
     return sections.reduce((itemCount, { items }) => itemCount + items.length, 0);
 }

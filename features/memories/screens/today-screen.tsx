@@ -17,6 +17,7 @@ import type { DrawerRoutes } from '@/lib/navigation/routes';
 import { useServices } from '@/lib/services/services-context';
 import { DayContent } from '../components/day-content';
 import { TodayHeader } from '../components/today-header';
+import { useChangeEffect } from '../hooks/use-change-effect';
 import { getMonthDay } from '../rules/day-matching';
 
 function ViewLogFailureNotice() {
@@ -51,6 +52,8 @@ export function TodayScreen({ route, navigation }: DrawerScreenProps<DrawerRoute
         navigation.setParams({ date: followsToday ? undefined : selectedDate });
     }
     const openPicker = () => setIsPickerOpen(true);
+    // A date that was picked yesterday must not stand in for the new day's memories.
+    useChangeEffect(today, () => selectDate(today));
     useAndroidBack(isFocused && !isToday, () => selectDate(today));
 
     return (

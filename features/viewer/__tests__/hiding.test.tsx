@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { buildAssets } from '@/test/assets';
 import { pressButton, renderApp } from '@/test/render-app';
-import { getCurrentLabel, openViewer, PHOTOS, swipeToNext, VIDEO } from './viewer-helpers';
+import {
+    getCurrentLabel,
+    openViewer,
+    PHOTOS,
+    queryStage,
+    swipeToNext,
+    VIDEO,
+} from './viewer-helpers';
 
 async function hideItem() {
     await pressButton('More options');
@@ -20,6 +28,30 @@ test('hiding an item shows the next one', async () => {
 
     expect(getCurrentLabel()).toBe('Photo, 5 years ago, 1 of 2');
     expect(screen.getByText('Memory hidden')).toBeOnTheScreen();
+});
+
+test.each([
+    ['is slow', { isLibraryStalled: true }],
+    ['fails', { isLibraryFailing: true }],
+])('a hidden item leaves the Viewer when the reload %s', async (_name, state) => {
+    const { device } = await openViewer();
+    device.setState(state);
+
+    await hideItem();
+
+    expect(getCurrentLabel()).toBe('Photo, 2 years ago, 1 of 2');
+});
+
+test('no image keeps drawing a hidden item while it loads the next one', async () => {
+    await openViewer();
+
+    await hideItem();
+
+    // expo-image keeps its previous picture during a load, unless `recyclingKey` changes.
+    const images = queryStage().findAllByType(Image);
+    expect(images.map(({ props }) => props.recyclingKey)).toEqual(
+        images.map(({ props }) => props.source.uri)
+    );
 });
 
 test('hiding a day skips every item of that year', async () => {
