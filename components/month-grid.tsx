@@ -7,6 +7,9 @@ import { getMonthWeeks, type LocalMonth } from '@/lib/dates/local-month';
 import { Text } from './text';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const MIN_DAY_WIDTH = 44;
+
+export const MIN_MONTH_GRID_WIDTH = WEEKDAYS.length * MIN_DAY_WIDTH;
 
 interface MonthGridProps {
     month: LocalMonth;
@@ -16,7 +19,7 @@ interface MonthGridProps {
 /** The days of a month in seven columns. Each day carries its own label for screen readers. */
 export function MonthGrid({ month, renderDay }: MonthGridProps) {
     return (
-        <View>
+        <View className="w-full self-center" style={{ minWidth: MIN_MONTH_GRID_WIDTH }}>
             <View aria-hidden className="flex-row pb-1">
                 {WEEKDAYS.map((weekday) => (
                     <Text

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { type ColorScheme, palettes } from '@/theme/colors';
 import { radii } from '@/theme/metrics';
 import { ThemeScope } from '@/theme/theme-scope';
@@ -52,6 +53,7 @@ export function SheetPanel({ isOpen, title, scheme, onClose, children }: SheetPa
     const insets = useSafeAreaInsets();
     const paddingBottom = useBottomPadding();
     const sheetRef = useRef<BottomSheet>(null);
+    useAnnouncement(title);
 
     useEffect(() => {
         if (!isOpen) sheetRef.current?.close();
@@ -61,7 +63,9 @@ export function SheetPanel({ isOpen, title, scheme, onClose, children }: SheetPa
         <ThemeScope
             scheme={scheme}
             aria-hidden={!isOpen}
+            // A flattened view has no native counterpart to receive VoiceOver's escape gesture.
             collapsable={false}
+            onAccessibilityEscape={onClose}
             style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
         >
             <BottomSheet
@@ -82,7 +86,6 @@ export function SheetPanel({ isOpen, title, scheme, onClose, children }: SheetPa
                     <View
                         role="dialog"
                         aria-label={title}
-                        onAccessibilityEscape={onClose}
                         className="gap-3 px-4 pt-2"
                         style={{ paddingBottom }}
                     >

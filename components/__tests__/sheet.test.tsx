@@ -1,7 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { i18n } from '@/lib/i18n';
+import { performAccessibilityEscape } from '@/test/accessibility-escape';
 import { pressButton } from '@/test/render-app';
 import { Button } from '../button';
 import { Sheet, SheetHost } from '../sheet';
@@ -40,6 +42,20 @@ test('an open sheet hides the screen behind it from screen readers', async () =>
 
     expect(screen.getByRole('heading', { name: 'Options' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+test('an opening sheet announces its title', async () => {
+    await openSheet();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Options');
+});
+
+test('VoiceOver’s escape gesture closes the sheet', async () => {
+    await openSheet();
+
+    await performAccessibilityEscape(screen.getByRole('heading', { name: 'Options' }));
+
+    expect(screen.queryByText('Options', HIDDEN_TOO)).toBeNull();
 });
 
 test('an open sheet follows changes of its content', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildAssets } from '@/test/assets';
 import { openDrawerScreen, pressButton, renderApp } from '@/test/render-app';
 import { createVisit } from '../streak-rules';
@@ -46,6 +47,14 @@ test('"Previous month" shows the visits of that month', async () => {
 
     expect(screen.getByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
     expect(getButton('December 31, 2026, visited')).toBeOnTheScreen();
+});
+
+test('a change of month is announced to screen readers', async () => {
+    await renderStreak(await openDatabaseWithVisits([]));
+
+    await pressButton('Previous month');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('December 2026');
 });
 
 test('future days and months are disabled', async () => {

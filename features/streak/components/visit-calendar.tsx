@@ -2,16 +2,25 @@ import { format } from 'date-fns/format';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { IconButton } from '@/components/icon-button';
 import { MonthGrid } from '@/components/month-grid';
 import { Text } from '@/components/text';
 import type { LocalDate } from '@/lib/dates/local-date';
-import { type LocalMonth, parseLocalMonth, toLocalMonth } from '@/lib/dates/local-month';
+import {
+    addLocalMonths,
+    type LocalMonth,
+    parseLocalMonth,
+    toLocalMonth,
+} from '@/lib/dates/local-month';
 import type { DayStatus } from '../view-log-repository';
 import { CalendarDay, DayMark } from './calendar-day';
 
 const LEGEND_STATUSES: DayStatus[] = ['completed', 'visited'];
+
+function formatMonth(month: LocalMonth): string {
+    return format(parseLocalMonth(month), 'MMMM yyyy');
+}
 
 interface VisitCalendarProps {
     month: LocalMonth;
@@ -29,24 +38,30 @@ export function VisitCalendar({
     onOpenDate,
 }: VisitCalendarProps) {
     const { t } = useTranslation();
+
+    function stepMonth(monthCount: number) {
+        onStepMonth(monthCount);
+        AccessibilityInfo.announceForAccessibility(formatMonth(addLocalMonths(month, monthCount)));
+    }
+
     return (
         <View>
             <View className="rounded-card bg-card pb-3">
                 <View className="flex-row items-center py-2 pr-2 pl-4">
-                    <Text role="heading" aria-live="polite" variant="section" className="flex-1">
-                        {format(parseLocalMonth(month), 'MMMM yyyy')}
+                    <Text role="heading" variant="section" className="flex-1">
+                        {formatMonth(month)}
                     </Text>
                     <IconButton
                         icon={ChevronLeft}
                         label={t('streak.previousMonth')}
-                        onPress={() => onStepMonth(-1)}
+                        onPress={() => stepMonth(-1)}
                         className="bg-card"
                     />
                     <IconButton
                         icon={ChevronRight}
                         label={t('streak.nextMonth')}
                         disabled={month >= toLocalMonth(today)}
-                        onPress={() => onStepMonth(1)}
+                        onPress={() => stepMonth(1)}
                         className="bg-card"
                     />
                 </View>

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ErrorState } from '@/components/empty-state';
 import { DrawerHeader } from '@/components/header';
+import { MIN_MONTH_GRID_WIDTH } from '@/components/month-grid';
 import { Notice } from '@/components/notice';
 import { Screen, ScreenBody } from '@/components/screen';
 import { Skeleton } from '@/components/skeleton';
@@ -15,6 +17,8 @@ import { TodayProgress } from '../components/today-progress';
 import { VisitCalendar } from '../components/visit-calendar';
 import { useMonthStatuses, useStreak, useViewLog } from '../hooks/use-view-log';
 import { useViewLogFailure } from '../hooks/use-view-log-failure';
+
+const GUTTER = 16;
 
 function StreakContent() {
     const { t } = useTranslation();
@@ -79,10 +83,11 @@ function StreakContent() {
 
 export function StreakScreen() {
     const { t } = useTranslation();
+    const fitsGutters = useWindowDimensions().width >= MIN_MONTH_GRID_WIDTH + 2 * GUTTER;
     return (
         <Screen surface="grouped">
             <DrawerHeader title={t('streak.title')} />
-            <ScreenBody className="gap-3">
+            <ScreenBody className={fitsGutters ? 'gap-3' : 'gap-3 px-1.5'}>
                 <StreakContent />
             </ScreenBody>
         </Screen>

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { performAccessibilityEscape } from '@/test/accessibility-escape';
 import { buildAsset, buildAssets } from '@/test/assets';
 import { advanceTime, pressButton } from '@/test/render-app';
 import { WINDOW_SIZE } from '../page-window';
@@ -146,7 +147,7 @@ describe('closing', () => {
         const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
         await openViewer();
 
-        if (Platform.OS === 'ios') fireEvent(queryStage(), 'accessibilityEscape');
+        if (Platform.OS === 'ios') await performAccessibilityEscape(queryStage());
         else await act(async () => addBackListener.mock.lastCall[1]());
         await advanceTime();
 

@@ -20,7 +20,7 @@ function queryPlayer() {
 }
 
 function getScrubber() {
-    return screen.getByRole('slider', { name: 'Playback position' });
+    return screen.getByRole('adjustable', { name: 'Playback position' });
 }
 
 describe('a video', () => {

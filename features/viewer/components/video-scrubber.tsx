@@ -66,7 +66,8 @@ export function VideoScrubber({ playback }: { playback: Playback }) {
                 <View
                     collapsable={false}
                     accessible
-                    role="slider"
+                    // iOS derives no adjustable trait from role="slider".
+                    accessibilityRole="adjustable"
                     aria-label={t('viewer.video.position')}
                     aria-disabled={!isEnabled}
                     aria-valuemin={0}

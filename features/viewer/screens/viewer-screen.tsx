@@ -23,7 +23,13 @@ export function ViewerScreen({ route: { params } }: NativeStackScreenProps<RootR
     const isFocused = useIsFocused();
 
     return (
-        <ThemeScope scheme="dark" className="flex-1" onAccessibilityEscape={transition.close}>
+        <ThemeScope
+            scheme="dark"
+            className="flex-1"
+            // A flattened view has no native counterpart to receive VoiceOver's escape gesture.
+            collapsable={false}
+            onAccessibilityEscape={transition.close}
+        >
             {isFocused && <StatusBar style="light" />}
             <View ref={ref} onLayout={onLayout} className="flex-1 overflow-hidden">
                 <Animated.View
