@@ -10,6 +10,14 @@ export async function scrollToBloom(page) {
     await page.mouse.wheel(0, 2000);
 }
 
+/** A screenshot run resizes the page, which would move the end of the list out of view. */
+async function keepBloomInView(page) {
+    await scrollToBloom(page);
+    await page.getByTestId('bloom-caption').evaluate((caption) => {
+        setInterval(() => caption.parentElement.scrollIntoView({ block: 'end' }), 100);
+    });
+}
+
 export async function viewFirstItem(page) {
     await page
         .getByRole('button', { name: /^Photo, / })
@@ -28,13 +36,13 @@ export const memoriesStates = [
             await page.mouse.wheel(0, 700);
         },
     },
-    { name: 'today-seed', scenario: 'default', prepare: scrollToBloom },
+    { name: 'today-seed', scenario: 'default', prepare: keepBloomInView },
     {
         name: 'today-bloom',
         scenario: 'default',
         async prepare(page) {
             await viewFirstItem(page);
-            await scrollToBloom(page);
+            await keepBloomInView(page);
             await expect(page.getByTestId('bloom-caption')).toHaveCSS('opacity', '1');
         },
     },

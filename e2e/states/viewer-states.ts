@@ -11,6 +11,20 @@ function pressButtons(...names) {
     };
 }
 
+/** The Viewer loads its own day only when the date has changed since Today rendered the tile. */
+function openAfterMidnight(deviceState) {
+    return async (page) => {
+        const tile = page.getByRole('button', { name: PHOTO, exact: true });
+        await tile.waitFor();
+        await updateDevice(page, deviceState);
+        await tile.evaluate((element) => {
+            const getRealTime = Date.now;
+            Date.now = () => getRealTime() + 24 * 60 * 60 * 1000;
+            element.click();
+        });
+    };
+}
+
 async function openHiddenMemories(page) {
     await openDrawerScreen(page, 'Settings');
     await page.getByRole('button', { name: /^Hidden memories/ }).click();
@@ -72,6 +86,16 @@ export const viewerStates = [
             await updateDevice(page, { assets: [] });
             await page.getByText('Nothing left on this day').waitFor();
         },
+    },
+    {
+        name: 'viewer-loading',
+        scenario: 'default',
+        prepare: openAfterMidnight({ isLibraryStalled: true }),
+    },
+    {
+        name: 'viewer-day-error',
+        scenario: 'default',
+        prepare: openAfterMidnight({ isLibraryFailing: true }),
     },
     { name: 'viewer-cloud-only', scenario: 'cloud-only-offline', prepare: pressButtons(PHOTO) },
     { name: 'viewer-photo-error', scenario: 'unreadable-media', prepare: pressButtons(PHOTO) },
