@@ -71,10 +71,20 @@ test('a picked time moves the reminders', async () => {
     const { device } = await renderWithReminder({ services: { DateTimePicker } });
     await pressButton(/^Time/);
 
-    act(() => DateTimePicker.mock.lastCall[0].onConfirm(new Date('2001-01-15T19:45')));
+    act(() => DateTimePicker.mock.lastCall[0].onConfirm(new Date('2027-01-15T19:45')));
     await advanceTime();
 
     expect(getFirstReminder(device).time).toEqual(new Date('2027-01-10T19:45'));
+});
+
+test('the picker opens in the current UTC offset of a time zone that had another', async () => {
+    setTimeZone('Europe/Istanbul');
+    const DateTimePicker = jest.fn(() => null);
+    await renderWithReminder({ services: { DateTimePicker } });
+
+    await pressButton(/^Time/);
+
+    expect(DateTimePicker.mock.lastCall[0].value.toISOString()).toMatch(/T05:30/);
 });
 
 test('a refusal leaves the switch off and offers the system settings', async () => {

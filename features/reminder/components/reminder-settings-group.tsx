@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/list/list-group';
 import { ListRow, ListSwitchRow } from '@/components/list/list-row';
 import { Notice } from '@/components/notice';
 import { formatTime } from '@/lib/dates/format-date';
+import type { LocalDate } from '@/lib/dates/local-date';
 import { useServices } from '@/lib/services/services-context';
 import {
     useIsPermitted,
@@ -19,8 +20,11 @@ import { useReminderSchedule } from '../hooks/use-reminder-sync';
 import { getTimeOnDate } from '../reminder-plan';
 import { DEFAULT_SETTINGS } from '../reminder-repository';
 
-// A date without a daylight saving change, on which every time of day exists.
-const PICKER_DATE = '2001-01-15';
+// Every time of day exists on January 15. The year is the current one, because Hermes applies the
+// current standard offset to every date while the system's picker applies the historical one.
+function getPickerDate(): LocalDate {
+    return `${new Date().getFullYear()}-01-15`;
+}
 
 function ReminderNotice({ update }: { update: ReturnType<typeof useReminderSettingsUpdate> }) {
     const { t } = useTranslation();
@@ -52,7 +56,7 @@ export function ReminderSettingsGroup() {
     const settings = useReminderSettings().data ?? DEFAULT_SETTINGS;
     const update = useReminderSettingsUpdate();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
-    const time = getTimeOnDate(PICKER_DATE, settings);
+    const time = getTimeOnDate(getPickerDate(), settings);
 
     function saveTime(newTime: Date) {
         setIsPickerOpen(false);
