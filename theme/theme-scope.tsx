@@ -1,5 +1,5 @@
 import { vars } from 'nativewind';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { type ColorScheme, type Palette, palettes } from './colors';
 
@@ -16,9 +16,11 @@ const SchemeContext = createContext<ColorScheme>('light');
 
 /** A view whose descendants resolve color classes and `useTheme` against `scheme`. */
 export function ThemeScope({ scheme, style, ...props }: ViewProps & { scheme: ColorScheme }) {
+    // On a phone, a new `style` object makes NativeWind render every view in the scope again.
+    const scopeStyle = useMemo(() => [variables[scheme], style], [scheme, style]);
     return (
         <SchemeContext value={scheme}>
-            <View style={[variables[scheme], style]} {...props} />
+            <View style={scopeStyle} {...props} />
         </SchemeContext>
     );
 }
