@@ -66,10 +66,17 @@ export function RootNavigator() {
                             // The screen draws its own transition above the visible tile.
                             options={{ presentation: 'transparentModal', animation: 'none' }}
                         />
-                        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
-                            <Stack.Screen name="Puzzle" component={PuzzleNavigator} />
-                            <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-                        </Stack.Group>
+                        <Stack.Screen
+                            name="Puzzle"
+                            component={PuzzleNavigator}
+                            options={{ presentation: 'fullScreenModal' }}
+                        />
+                        <Stack.Screen
+                            name="Subscription"
+                            component={SubscriptionScreen}
+                            // Not a modal: above one, iOS would present Privacy as a page sheet.
+                            options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+                        />
                         <Stack.Screen name="HiddenMemories" component={HiddenMemoriesScreen} />
                         <Stack.Screen name="Privacy" component={PrivacyScreen} />
                     </>

@@ -126,3 +126,14 @@ test('an expired subscription shows its end date', async () => {
 
     expect(screen.getByText('Subscription ended December 20, 2026')).toBeOnTheScreen();
 });
+
+test('Privacy is pushed as a full screen, not presented as a sheet', async () => {
+    await renderSubscription();
+
+    await pressButton('Privacy');
+
+    const privacyScreen = screen.UNSAFE_root.find(({ props }) =>
+        props.screenId?.startsWith('Privacy')
+    );
+    expect(privacyScreen.props.stackPresentation).toBe('push');
+});
