@@ -28,7 +28,7 @@ export function App({ services }: { services: Services }) {
                 <I18nextProvider i18n={i18n}>
                     <GestureHandlerRootView>
                         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                            <ThemeScope scheme={scheme} className="flex-1">
+                            <ThemeScope scheme={scheme} className="flex-1 bg-background">
                                 <ErrorBoundary FallbackComponent={CrashScreen}>
                                     <StartupGate>
                                         <MemorySourceProvider>

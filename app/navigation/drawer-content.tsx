@@ -36,9 +36,16 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
     return (
         <View className="flex-1" style={{ paddingTop: insets.top }} aria-hidden={!isOpen}>
             <ScreenBody className="gap-1 px-3" tabIndex={tabIndex}>
-                <View className="flex-row flex-wrap items-center gap-3 px-3 pt-4 pb-6">
+                <View className="flex-row items-center gap-3 px-3 pt-4 pb-6">
                     <Flower size={36} />
-                    <Text variant="title">{t('common.appName')}</Text>
+                    {/* The wordmark has a fixed size, like the drawer that it must fit. */}
+                    <Text
+                        variant="title"
+                        allowFontScaling={false}
+                        className="text-[28px] leading-[34px]"
+                    >
+                        {t('common.appName')}
+                    </Text>
                 </View>
                 {ENTRIES.map(({ routeName, icon }) => {
                     const isCurrent = state.routes[state.index]?.name === routeName;
