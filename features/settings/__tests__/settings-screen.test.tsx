@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { insertHiddenEntry } from '@/features/hidden/hidden-repository';
-import { ACTIVE_STATUS, buildThreeYears, renderSubscriberApp } from '@/test/membership';
+import {
+    ACTIVE_STATUS,
+    buildThreeYears,
+    pressSubscribe,
+    renderSubscriberApp,
+} from '@/test/membership';
 import {
     openDrawerScreen,
     pressButton,
@@ -59,6 +64,18 @@ test('restoring purchases updates the subscription row', async () => {
     expect(screen.getByRole('button', { name: 'Perennial Plus, Active' })).toBeOnTheScreen();
 });
 
+test('the result of an empty restore is gone after subscribing', async () => {
+    await renderSettings();
+    await pressButton('Restore purchases');
+
+    await pressButton(/^Perennial Plus/);
+    await pressSubscribe();
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: 'Perennial Plus, Active' })).toBeOnTheScreen();
+    expect(screen.queryByText(/^No active subscription/)).toBeNull();
+});
+
 test('the version is shown', async () => {
     await renderSettings({}, { services: { appVersion: '2.4.1' } });
 
@@ -103,6 +120,16 @@ describe('Delete local data', () => {
         expect(screen.getByRole('switch', { name: 'Remind me' })).not.toBeChecked();
     });
 
+    test('the success notice is gone when Settings is opened again', async () => {
+        await openConfirmation();
+        await pressButton('Delete');
+
+        await openDrawerScreen('Today');
+        await openDrawerScreen('Settings');
+
+        expect(screen.queryByText('Your local data was deleted.')).toBeNull();
+    });
+
     test('confirming cancels the reminders and clears the image caches', async () => {
         const { device } = await openConfirmation();
         expect(device.getState().scheduledReminders).not.toEqual([]);
@@ -145,6 +172,16 @@ describe('Delete local data', () => {
 
         expect(screen.getByRole('alert')).toHaveTextContent(/Nothing was removed/);
         expect(device.getState().scheduledReminders).not.toEqual([]);
+    });
+
+    test('an offline subscriber stays subscribed', async () => {
+        await renderSubscriberApp({ state: { isOnline: false } });
+        await openDrawerScreen('Settings');
+        await pressButton('Delete local data');
+
+        await pressButton('Delete');
+
+        expect(screen.getByRole('button', { name: 'Perennial Plus, Active' })).toBeOnTheScreen();
     });
 
     test('a subscriber’s garden comes back with the same total', async () => {

@@ -13,6 +13,7 @@ import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import { useBlurEffect } from '@/lib/hooks/use-blur-effect';
 import { useDeleteLocalData } from '../hooks/use-delete-local-data';
 
 const EFFECTS = [
@@ -28,6 +29,7 @@ export function DeleteLocalData() {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const successMessage = deletion.isSuccess ? t('settings.delete.done') : undefined;
     useAnnouncement(successMessage);
+    useBlurEffect(deletion.reset);
 
     function openSheet() {
         deletion.reset();

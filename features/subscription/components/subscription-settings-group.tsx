@@ -4,6 +4,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/list/list-group';
 import { ListRow } from '@/components/list/list-row';
+import { useBlurEffect } from '@/lib/hooks/use-blur-effect';
 import { useBillingAction } from '../hooks/use-billing-action';
 import { useSubscription } from '../hooks/use-subscription';
 import { BillingNotice } from './billing-notice';
@@ -14,7 +15,8 @@ export function SubscriptionSettingsGroup() {
     const navigation = useNavigation();
     const { isActive, hasExpired, isLoading } = useSubscription();
     const inactiveKey = hasExpired ? 'expired' : 'free';
-    const { startAction, runningAction, outcome } = useBillingAction();
+    const { startAction, runningAction, outcome, clearOutcome } = useBillingAction();
+    useBlurEffect(clearOutcome);
     return (
         <ListGroup
             title={t('subscription.settings.title')}

@@ -35,9 +35,14 @@ export function useBillingAction() {
         return getSuccessOutcome(action, status.active);
     }
 
-    const { mutate, data, variables, isPending } = useMutation({
+    const { mutate, data, variables, isPending, reset } = useMutation({
         mutationFn: (action: BillingAction) =>
             runAction(action).catch((error: Error) => getErrorOutcome(action, error)),
     });
-    return { startAction: mutate, runningAction: isPending ? variables : null, outcome: data };
+    return {
+        startAction: mutate,
+        runningAction: isPending ? variables : null,
+        outcome: data,
+        clearOutcome: reset,
+    };
 }
