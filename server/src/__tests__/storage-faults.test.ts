@@ -40,6 +40,15 @@ describe('while the photo volume is missing', () => {
         expect(getOutcome(response)).toBe('500 internal_error');
     });
 
+    test('the error log names the fault without the upload key', async ({ api, context, logs }) => {
+        const { uploadKey, uploadPath } = await api.createUpload();
+
+        await runWithoutVolume(context, () => api.putPhoto(uploadPath));
+
+        expect(JSON.stringify(logs)).toContain('ENOENT');
+        expect(JSON.stringify(logs)).not.toContain(uploadKey);
+    });
+
     test('a cancellation succeeds and its photo is deleted later', async ({
         api,
         context,

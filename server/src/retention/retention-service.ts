@@ -56,12 +56,10 @@ async function deleteUnusedUploads(context: Context): Promise<void> {
 
 async function logOverdueOrders({ database, logger, getNow }: Context): Promise<void> {
     const cutoff = addMilliseconds(getNow(), -SHIPPING_TIMEOUT_MS);
-    const orders = await database.Order.findAll({
-        attributes: ['id'],
+    const orderCount = await database.Order.count({
         where: { status: IN_PRODUCTION_STATUSES, paidAt: { [Op.lte]: cutoff } },
     });
-    if (orders.length > 0) {
-        const serverOrderIds = orders.map(({ id }) => id);
-        logger.error({ serverOrderIds }, 'Paid orders are overdue for shipping');
+    if (orderCount > 0) {
+        logger.error({ orderCount }, 'Paid orders are overdue for shipping');
     }
 }
