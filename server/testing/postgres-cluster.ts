@@ -14,6 +14,9 @@ export const HAS_POSTGRES_BINARIES = existsSync(path.join(BINARY_DIRECTORY, 'ini
 
 /** Starts a private PostgreSQL cluster on loopback, which a test is free to stop. */
 export async function startPostgresCluster() {
+    if (!HAS_POSTGRES_BINARIES) {
+        throw new Error('initdb is not in the directory that `pg_config --bindir` prints');
+    }
     const dataDirectory = path.join(tmpdir(), `perennial-postgres-${randomUUID()}`);
     const port = await findFreePort();
     const runPgCtl = (...args: string[]) =>
