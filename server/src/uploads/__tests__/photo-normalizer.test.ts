@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
@@ -11,6 +11,7 @@ import { createPhotoNormalizer } from '../photo-normalizer.js';
 
 const HALF_JPEG = PRINTABLE_JPEG.subarray(0, PRINTABLE_JPEG.length / 2);
 const END_OF_IMAGE_MARKER = Buffer.from([0xff, 0xd9]);
+const GAIN_MAP_NAMESPACE = 'urn:iso:std:iso:ts:21496';
 
 const INVALID_IMAGES = {
     'an empty body': () => Buffer.alloc(0),
@@ -75,6 +76,19 @@ test.for([
     const metadata = await readStoredMetadata(api, sandbox, buildImage());
 
     expect(metadata).toMatchObject({ format: 'jpeg', width: 1200, height: 1500 });
+});
+
+test('stores an Ultra HDR JPEG, as Android exports, without its gain map', async ({
+    api,
+    sandbox,
+}) => {
+    const image = createImage().withGainMap().jpeg();
+    expect((await image.toBuffer()).includes(GAIN_MAP_NAMESPACE)).toBe(true);
+
+    const uploadKey = await api.uploadPhoto(await image.toBuffer());
+
+    const photo = await readFile(path.join(sandbox.config.PHOTO_DIRECTORY, `${uploadKey}.jpg`));
+    expect(photo.includes(GAIN_MAP_NAMESPACE)).toBe(false);
 });
 
 test('does not report a failed write as an invalid image', async ({ sandbox }) => {
