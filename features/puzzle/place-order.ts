@@ -99,6 +99,8 @@ export async function placeOrder(
     let order = draft.uploadKey ? await createOrder(context, draft.design, draft.uploadKey) : null;
     order ??= await createOrder(context, draft.design, await uploadDraft(context, draft));
     if (!order) throw new OrderError('uploadFailed');
+    // A user who has left never sees this order. The draft stays, so that a later call continues it.
+    if (context.signal.aborted) throw new Error('The signal aborted while the order was created');
     await markAwaitingPayment(context.database, draft.localId, order);
     return order;
 }

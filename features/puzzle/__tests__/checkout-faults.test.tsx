@@ -103,6 +103,24 @@ test('a new framing after a lost response cancels the first order', async () => 
     ]);
 });
 
+test('leaving while the order is created, then checking out again, makes one order', async () => {
+    const app = await openReviewScreen();
+    const { orderService } = app.services;
+    const { createOrder } = orderService;
+    jest.spyOn(orderService, 'createOrder').mockImplementationOnce(async (request) => {
+        await new Promise((resolve) => setTimeout(resolve, 10_000));
+        return createOrder(request);
+    });
+    await pressButton(CHECKOUT);
+    await pressButton('Back');
+    await advanceTime(10_000);
+
+    await pressButton('Next');
+    await pressButton(CHECKOUT);
+
+    await expectOneUnpaidOrder(app);
+});
+
 test('after a lost response and a restart, Orders turns the draft into its order', async () => {
     const app = await restartApp(await loseOrderResponse());
 
