@@ -25,7 +25,7 @@ export function getSizeOption(pieces) {
 }
 
 export function getFrame() {
-    return screen.getByRole('slider', { name: 'Frame' });
+    return screen.getByRole('adjustable', { name: 'Frame' });
 }
 
 export async function openFramingScreen({ pieces = 500, ...options } = {}) {

@@ -120,6 +120,12 @@ test('a drag renders nothing until it ends', async () => {
     expectFrame(/^3280 by 2624 pixels/);
 });
 
+test('the scrim clips, so that iOS draws no bitmap for it during a drag', async () => {
+    await openFramingScreen();
+
+    expect(screen.getByTestId('crop-scrim')).toHaveStyle({ overflow: 'hidden' });
+});
+
 test('Next is disabled during a pinch, as soon as it crosses the minimum', async () => {
     await openFramingScreen();
 

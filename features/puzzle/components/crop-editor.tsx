@@ -61,7 +61,8 @@ export function CropEditor({ photo, framing }: CropEditorProps) {
     return (
         <View
             accessible
-            role="slider"
+            // iOS gives role="slider" no trait, so VoiceOver could not adjust it.
+            accessibilityRole="adjustable"
             aria-label={t('puzzle.framing.frame')}
             aria-valuemin={0}
             aria-valuemax={photo.size.w}
@@ -73,8 +74,8 @@ export function CropEditor({ photo, framing }: CropEditorProps) {
                 top: Math.round((100 * crop.y) / photo.size.h),
             })}
             accessibilityActions={[
-                { name: 'increment' },
-                { name: 'decrement' },
+                { name: 'increment', label: t('puzzle.framing.enlarge') },
+                { name: 'decrement', label: t('puzzle.framing.shrink') },
                 ...MOVE_ACTIONS.map((name) => ({ name, label: t(`puzzle.framing.${name}`) })),
             ]}
             onAccessibilityAction={({ nativeEvent }) => actionHandlers[nativeEvent.actionName]?.()}

@@ -42,7 +42,10 @@ export function CropOverlay({ liveCrop, photoSize, scale, isSharp }: CropOverlay
     return (
         <>
             <View className="absolute inset-0 overflow-hidden">
-                <Animated.View style={[styles.scrim, { borderWidth: scrimWidth }, scrimStyle]} />
+                <Animated.View
+                    testID="crop-scrim"
+                    style={[styles.scrim, { borderWidth: scrimWidth }, scrimStyle]}
+                />
             </View>
             <Animated.View style={[styles.box, boxStyle]}>
                 <View className="absolute inset-x-1/3 inset-y-0 border-foreground border-x opacity-30" />
@@ -60,6 +63,7 @@ export function CropOverlay({ liveCrop, photoSize, scale, isSharp }: CropOverlay
 }
 
 const styles = StyleSheet.create({
-    scrim: { position: 'absolute', borderColor: SCRIM_COLOR },
+    // Unless the view clips, iOS draws its border into a new bitmap on every frame of a drag.
+    scrim: { position: 'absolute', overflow: 'hidden', borderColor: SCRIM_COLOR },
     box: { position: 'absolute' },
 });

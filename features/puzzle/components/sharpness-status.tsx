@@ -7,6 +7,9 @@ import { Text } from '@/components/text';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import type { Framing } from '../hooks/use-framing';
 
+/** Fixes the height at any text size, so that a longer message does not move the photo mid-drag. */
+const THREE_BLANK_LINES = '\u200b\n\u200b\n\u200b';
+
 /** Says whether the crop prints sharply and, if not, what to do. */
 export function SharpnessStatus({ framing }: { framing: Framing }) {
     const { t } = useTranslation();
@@ -18,15 +21,17 @@ export function SharpnessStatus({ framing }: { framing: Framing }) {
         ? t('puzzle.framing.sharp', { size: t('puzzle.inches', { ...spec.inches }) })
         : problem;
     useAnnouncement(message);
-    // The height fits two lines, so the photo does not move under the finger when the text changes.
     return (
-        <View className="min-h-[3.25rem] flex-1 flex-row items-center justify-center gap-2">
+        <View className="flex-1 flex-row items-center justify-center">
+            <Text aria-hidden variant="caption">
+                {THREE_BLANK_LINES}
+            </Text>
             <Icon
                 icon={isSharp ? CircleCheck : TriangleAlert}
                 size={18}
                 color={isSharp ? 'success' : 'accent'}
             />
-            <Text variant="caption" weight="semibold" className="shrink">
+            <Text variant="caption" weight="semibold" className="ml-2 shrink">
                 {message}
             </Text>
         </View>

@@ -16,6 +16,9 @@ import { SharpnessStatus } from '../components/sharpness-status';
 import { useFraming } from '../hooks/use-framing';
 import type { PuzzlePhoto } from '../puzzle-photo';
 
+/** This screen does not scroll, so the hint stays on one line and leaves room for the controls. */
+const HINT_MAX_FONT_SCALE = 1.4;
+
 interface FramingEditorProps {
     photo: PuzzlePhoto;
     pieces: Pieces;
@@ -29,7 +32,13 @@ function FramingEditor({ photo, pieces, onNext }: FramingEditorProps) {
     const { orientation, crop } = framing;
     return (
         <>
-            <Text aria-hidden variant="caption" color="muted" className="px-4 text-center">
+            <Text
+                aria-hidden
+                variant="caption"
+                color="muted"
+                maxFontSizeMultiplier={HINT_MAX_FONT_SCALE}
+                className="px-4 text-center"
+            >
                 {t('puzzle.framing.hint')}
             </Text>
             <CropEditor photo={photo} framing={framing} />
@@ -56,7 +65,7 @@ function FramingEditor({ photo, pieces, onNext }: FramingEditorProps) {
                         onPress={framing.rotate}
                     />
                     <Button
-                        className="flex-1"
+                        className="flex-1 px-2"
                         label={t('puzzle.next')}
                         disabled={!framing.isSharp}
                         onPress={() => onNext({ assetId, photoSize, pieces, orientation, crop })}
