@@ -83,15 +83,17 @@ export async function saveUploadKey(
     ]);
 }
 
+/** The order is dated now, however old its draft is. */
 export async function markAwaitingPayment(
     database: Database,
     localId: string,
     { serverOrderId, checkoutUrl }: CreatedOrder
 ): Promise<void> {
     await database.runAsync(
-        `UPDATE puzzle_orders SET status = 'awaiting_payment', server_order_id = ?, checkout_url = ?
+        `UPDATE puzzle_orders
+        SET status = 'awaiting_payment', server_order_id = ?, checkout_url = ?, created_at = ?
         WHERE local_id = ? AND ${IS_DRAFT}`,
-        [serverOrderId, checkoutUrl, localId]
+        [serverOrderId, checkoutUrl, new Date().toISOString(), localId]
     );
 }
 

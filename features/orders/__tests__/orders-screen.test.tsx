@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { createFakeOrder, updateFakeOrder } from '@/dev/fakes/ordering/fake-order-service';
-import { readOrderStatuses } from '@/test/ordering';
+import { updateFakeOrder } from '@/dev/fakes/ordering/fake-order-service';
+import { buildOrder, openOrders } from '@/test/orders';
 import {
     advanceTime,
     openDrawerScreen,
@@ -10,34 +10,6 @@ import {
     returnToForeground,
     updateDevice,
 } from '@/test/render-app';
-import { openTestDatabase } from '@/test/test-database';
-import { saveDraft, saveServerOrders } from '../order-repository';
-
-const DESIGN = {
-    assetId: 'deleted-photo',
-    photoSize: { w: 1500, h: 1200 },
-    pieces: 110,
-    orientation: 'landscape',
-    crop: { x: 0, y: 0, w: 1500, h: 1200 },
-};
-
-function buildOrder(fields) {
-    return createFakeOrder({
-        serverOrderId: 'a',
-        createdAt: '2027-01-02T17:00:00.000Z',
-        ...fields,
-    });
-}
-
-/** Opens Orders with `serverOrders` both on the server and in the database. */
-async function openOrders(serverOrders = [], { state = {}, hasDraft = false } = {}) {
-    const database = await openTestDatabase();
-    await saveServerOrders(database, serverOrders);
-    if (hasDraft) await saveDraft(database, { localId: 'draft', design: DESIGN, priceCents: 2999 });
-    const app = await renderApp({ database, state: { serverOrders, ...state } });
-    await openDrawerScreen('Orders');
-    return app;
-}
 
 async function pullToRefresh() {
     act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
@@ -145,6 +117,26 @@ describe('updates', () => {
         expect(screen.getByLabelText('Paid, step 1 of 4')).toBeOnTheScreen();
     });
 
+    test('a new order is visible although the list was scrolled down', async () => {
+        const orders = Array.from({ length: 200 }, (_, index) =>
+            buildOrder({ serverOrderId: `order-${index}`, status: 'delivered' })
+        );
+        const { device } = await openOrders(orders);
+        fireEvent.scroll(screen.getAllByText('110 pieces')[0], {
+            nativeEvent: {
+                contentOffset: { x: 0, y: 10_000 },
+                contentSize: { width: 390, height: 20_000 },
+                layoutMeasurement: { width: 390, height: 844 },
+            },
+        });
+        const newOrder = buildOrder({ createdAt: '2027-01-09T17:00:00.000Z' });
+        device.setState({ serverOrders: [newOrder, ...orders] });
+
+        await pressButton('Refresh orders');
+
+        expect(screen.getByText('Awaiting payment')).toBeOnTheScreen();
+    });
+
     test('polling stops on another screen', async () => {
         const { device } = await openOrders([buildOrder()]);
         await openDrawerScreen('Streak');
@@ -192,80 +184,5 @@ describe('updates', () => {
         await openDrawerScreen('Orders');
 
         expect(screen.getByText('Couldn’t load your orders')).toBeOnTheScreen();
-    });
-});
-
-describe('an unpaid order', () => {
-    test('shows its payment on return from "Finish checkout"', async () => {
-        const order = buildOrder();
-        const { device } = await openOrders([order]);
-        await pressButton('Finish checkout');
-        expect(device.getState().browserUrl).toBe(order.checkoutUrl);
-
-        updateFakeOrder(device, 'a', { status: 'paid' });
-        await updateDevice(device, { browserUrl: null });
-
-        expect(screen.getByLabelText('Paid, step 1 of 4')).toBeOnTheScreen();
-    });
-
-    test('reports a browser that does not open', async () => {
-        await openOrders([buildOrder()], { state: { isBrowserInstalled: false } });
-
-        await pressButton('Finish checkout');
-
-        expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t open the browser/);
-    });
-
-    test('is cancelled after a confirmation', async () => {
-        const { device } = await openOrders([buildOrder()]);
-
-        await pressButton('Cancel order');
-        await pressButton('Yes, cancel order');
-
-        expect(device.getState().serverOrders).toMatchObject([{ status: 'cancelled' }]);
-        expect(screen.getByText('Cancelled')).toBeOnTheScreen();
-    });
-
-    test('cannot be cancelled once its payment has arrived', async () => {
-        const { device, database } = await openOrders([buildOrder()]);
-        await pressButton('Cancel order');
-        updateFakeOrder(device, 'a', { status: 'paid' });
-
-        await pressButton('Yes, cancel order');
-
-        expect(screen.getByRole('alert')).toHaveTextContent(/has just been paid/);
-        expect(await readOrderStatuses(database)).toEqual(['paid']);
-    });
-});
-
-describe('a draft', () => {
-    test.each([
-        ['Discard draft', []],
-        ['Keep draft', ['draft']],
-    ])('after "%s", the stored orders are %j', async (buttonName, expectedStatuses) => {
-        const { database } = await openOrders([], { hasDraft: true });
-
-        await pressButton('Discard');
-        await pressButton(buttonName);
-
-        expect(await readOrderStatuses(database)).toEqual(expectedStatuses);
-    });
-
-    test('reports a failed discard', async () => {
-        const { database } = await openOrders([], { hasDraft: true });
-        database.failurePattern = /DELETE FROM puzzle_orders/;
-
-        await pressButton('Discard');
-        await pressButton('Discard draft');
-
-        expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t discard the draft/);
-    });
-
-    test('whose photo was deleted says so when resumed', async () => {
-        await openOrders([], { hasDraft: true });
-
-        await pressButton('Resume order');
-
-        expect(screen.getByText('This photo is no longer available')).toBeOnTheScreen();
     });
 });

@@ -29,7 +29,13 @@ export function OrdersScreen() {
     const orders = stored.data ?? [];
 
     const refreshControl = (
-        <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.muted} />
+        <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            tintColor={colors.muted}
+            colors={[colors.foreground]}
+            progressBackgroundColor={colors.control}
+        />
     );
 
     return (
@@ -60,14 +66,14 @@ export function OrdersScreen() {
             )}
             {orders.length > 0 ? (
                 <FlashList
+                    // A new order is first in the list, so the list restarts at the top for it.
+                    key={orders[0]?.localId}
                     data={orders}
                     keyExtractor={(order) => order.localId}
                     getItemType={(order) => order.status}
                     renderItem={({ item }) => (
                         <OrderCard order={item} isOnline={isOnline} onCancel={setOrderToCancel} />
                     )}
-                    // A new order is inserted at the top, where it must be visible.
-                    maintainVisibleContentPosition={{ disabled: true }}
                     refreshControl={refreshControl}
                     contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 4, paddingBottom }}
                 />
