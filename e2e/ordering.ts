@@ -39,21 +39,3 @@ export async function openReview(page, tileName) {
 export async function openOrders(page) {
     await openDrawerScreen(page, 'Orders');
 }
-
-/** Moves each finger from its `from` point to its `to` point. */
-export async function performTouch(page, fingers) {
-    const stepCount = 12;
-    const session = await page.context().newCDPSession(page);
-    for (let step = 0; step <= stepCount; step++) {
-        const interpolate = (start, end) => start + ((end - start) * step) / stepCount;
-        await session.send('Input.dispatchTouchEvent', {
-            type: step === 0 ? 'touchStart' : 'touchMove',
-            touchPoints: fingers.map(({ from, to }, id) => ({
-                id,
-                x: interpolate(from.x, to.x),
-                y: interpolate(from.y, to.y),
-            })),
-        });
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}

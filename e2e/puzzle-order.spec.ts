@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { expect, openScenario, pressButton, test } from './fixtures';
-import { openFraming, openOrders, openReview, performTouch } from './ordering';
+import { openFraming, openOrders, openReview } from './ordering';
+import { dragFinger, pinchFingers } from './touch';
 
 const ORIGINAL_PATH = 'dev/sample-library/dogs-in-park.jpg';
 const ORIGINAL_HEIGHT = 2100;
@@ -19,15 +20,9 @@ async function measureMeanDifference(firstImage, secondImage) {
 /** Pinches the frame smaller, then drags it against the photo's bottom left corner. */
 async function frameBottomLeft(page) {
     const { x, y, width, height } = await page.getByRole('slider', { name: 'Frame' }).boundingBox();
-    const getPoint = (offsetX, offsetY = 0) => ({
-        x: x + width / 2 + offsetX,
-        y: y + height / 2 + offsetY,
-    });
-    await performTouch(page, [
-        { from: getPoint(-180), to: getPoint(-142) },
-        { from: getPoint(180), to: getPoint(142) },
-    ]);
-    await performTouch(page, [{ from: getPoint(0), to: getPoint(-120, 120) }]);
+    const [centerX, centerY] = [x + width / 2, y + height / 2];
+    await pinchFingers(page, [centerX, centerY], 360, 284);
+    await dragFinger(page, [centerX, centerY], [centerX - 120, centerY + 120]);
 }
 
 /** The region of the original that the Review screen shows, in the original's pixels. */
@@ -120,4 +115,30 @@ test('a lost response and a reload leave one order, which can be paid', async ({
 
     await expect(page.getByRole('img', { name: 'Paid, step 1 of 4' })).toBeVisible();
     await expect(page.getByText('252 pieces')).toHaveCount(1);
+});
+
+test('the existing-orders scenario lists its orders without the server', async ({ page }) => {
+    await page.route(/\/(price|uploads|orders)(\?|$)/, (route) => route.abort());
+    await openScenario(page, 'existing-orders');
+
+    await openOrders(page);
+
+    await expect(page.getByText('Awaiting payment')).toBeVisible();
+    await expect(page.getByText('Couldn’t check for updates.')).toBeVisible();
+});
+
+test('at 200% text, the four steps of an order form two equal rows', async ({ page }) => {
+    await openScenario(page, 'existing-orders');
+    await openOrders(page);
+    const progress = page.getByRole('img', { name: 'Paid, step 1 of 4' });
+    await progress.waitFor();
+
+    await page.addStyleTag({ content: 'html { font-size: 200% }' });
+
+    const [paid, printing, shipped, delivered] = await Promise.all(
+        ['Paid', 'Printing', 'Shipped', 'Delivered'].map((label) =>
+            progress.getByText(label).last().boundingBox()
+        )
+    );
+    expect([shipped.x, delivered.x]).toEqual([paid.x, printing.x]);
 });

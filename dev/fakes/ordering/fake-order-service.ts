@@ -5,7 +5,7 @@ import type { OrderRequest, Pieces, Price, ServerOrder, Size } from '@/lib/api/o
 import type { OrderService } from '@/lib/services/ordering-services';
 import type { FakeOrderingState } from './state';
 
-const PRICE_CENTS = { 110: 2999, 252: 3999, 500: 4999, 1000: 6999 };
+export const FAKE_PRICE_CENTS = { 110: 2999, 252: 3999, 500: 4999, 1000: 6999 };
 const UPLOAD_URL_PREFIX = 'https://api.example.com/uploads/';
 const UPLOAD_URL_LIFETIME_MS = 60 * 60_000;
 
@@ -22,7 +22,7 @@ async function handleCall<Result>(
 }
 
 function getPrice(pieces: Pieces): Price {
-    return { priceCents: PRICE_CENTS[pieces], currency: 'USD' };
+    return { priceCents: FAKE_PRICE_CENTS[pieces], currency: 'USD' };
 }
 
 function getCheckoutUrl(serverOrderId: string): string {
