@@ -3,7 +3,7 @@ import { updateFakeOrder } from '@/dev/fakes/ordering/fake-order-service';
 import { buildAsset } from '@/test/assets';
 import { readOrderStatuses } from '@/test/ordering';
 import { buildOrder, openOrders } from '@/test/orders';
-import { pressButton, updateDevice } from '@/test/render-app';
+import { advanceTime, pressButton, updateDevice } from '@/test/render-app';
 
 describe('an unpaid order', () => {
     test('shows its payment on return from "Finish checkout"', async () => {
@@ -34,6 +34,21 @@ describe('an unpaid order', () => {
 
         expect(device.getState().serverOrders).toMatchObject([{ status: 'cancelled' }]);
         expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+    });
+
+    test('stays cancelled when an earlier poll answers late', async () => {
+        const order = buildOrder();
+        const { database, services } = await openOrders([order]);
+        jest.spyOn(services.orderService, 'listOrders').mockImplementationOnce(
+            () => new Promise((resolve) => setTimeout(resolve, 10_000, [order]))
+        );
+        await advanceTime(5000);
+        await pressButton('Cancel order');
+        await pressButton('Yes, cancel order');
+
+        await advanceTime(10_000);
+
+        expect(await readOrderStatuses(database)).toEqual(['cancelled']);
     });
 
     test('cannot be cancelled once its payment has arrived', async () => {
