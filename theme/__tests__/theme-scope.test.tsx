@@ -1,6 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
 import { cssInterop, useUnstableNativeVariable } from 'nativewind';
-import { Profiler } from 'react';
 import { Text, View } from 'react-native';
 import { palettes } from '../colors';
 import { ThemeScope } from '../theme-scope';
@@ -21,16 +20,12 @@ test('a change of scheme reaches the color variables', () => {
     expect(screen.getByText(palettes.dark.accent)).toBeOnTheScreen();
 });
 
-test('rendering the scope again does not render an unchanged view inside it', () => {
-    const onRender = jest.fn();
-    const child = (
-        <Profiler id="child" onRender={onRender}>
-            <View />
-        </Profiler>
-    );
+test('rendering the scope again does not render an unchanged reader of its variables', () => {
+    const VariableReader = jest.fn(AccentValue);
+    const child = <VariableReader />;
     render(<ThemeScope scheme="light">{child}</ThemeScope>);
 
     screen.rerender(<ThemeScope scheme="light">{child}</ThemeScope>);
 
-    expect(onRender).toHaveBeenCalledTimes(1);
+    expect(VariableReader).toHaveBeenCalledTimes(1);
 });

@@ -66,6 +66,19 @@ test('switching off cancels every reminder', async () => {
     expect(device.getState().scheduledReminders).toEqual([]);
 });
 
+test('a plan that is still reading the library schedules nothing after switching off', async () => {
+    const { device, services } = await renderSettings();
+    jest.spyOn(services.photoLibrary, 'queryAssets').mockImplementation(
+        () => new Promise((resolve) => setTimeout(resolve, 3000, []))
+    );
+    await pressElement(getSwitch());
+
+    await pressElement(getSwitch());
+    await advanceTime(60_000);
+
+    expect(device.getState().scheduledReminders).toEqual([]);
+});
+
 test('a picked time moves the reminders', async () => {
     const DateTimePicker = jest.fn(() => null);
     const { device } = await renderWithReminder({ services: { DateTimePicker } });
