@@ -12,19 +12,10 @@ import {
 } from '@/test/render-app';
 import { openTestDatabase } from '@/test/test-database';
 import { setTimeZone } from '@/test/time-zone';
+import { expectStreak, getSectionTitles } from './today-helpers';
 
 const EMPTY_TITLE = 'No memories on this date yet';
 const ERROR_TITLE = 'Couldn’t load your memories';
-
-function getSectionTitles() {
-    return screen
-        .queryAllByRole('heading', { name: /ago$|^This year$/ })
-        .map(({ props }) => props.children);
-}
-
-function expectStreak(label) {
-    expect(screen.getByRole('button', { name: `Streak, ${label}` })).toBeOnTheScreen();
-}
 
 test('acceptance check 1: three photos from two years ago form one grid3 section', async () => {
     await renderApp({ state: { assets: buildAssets('2025-01-10', 3) } });
@@ -179,46 +170,6 @@ describe('an empty day', () => {
         await pressButton('Done');
 
         expect(getSectionTitles()).toEqual(['This year']);
-    });
-});
-
-describe('another date', () => {
-    async function openJanuary(day) {
-        await renderApp({
-            state: { assets: [...buildAssets('2025-01-10', 1), ...buildAssets('2020-01-04', 1)] },
-        });
-        await pressButton('January 10, choose another date');
-        await pressButton(`January ${day}, 2027`);
-        await pressButton('Done');
-    }
-
-    test('earns no visit when it is empty', async () => {
-        await openJanuary(5);
-
-        expectStreak('0 days');
-    });
-
-    test('has no bloom', async () => {
-        await openJanuary(4);
-
-        expect(screen.queryByRole('img', { name: 'A seed' })).toBeNull();
-    });
-
-    test('gives way to the new day on the next morning', async () => {
-        await openJanuary(4);
-
-        jest.setSystemTime(new Date('2027-01-11T08:00'));
-        await returnToForeground();
-
-        expect(screen.getByRole('heading', { name: 'January 11' })).toBeOnTheScreen();
-    });
-
-    test('offers the way back to today', async () => {
-        await openJanuary(4);
-
-        await pressButton('Back to today');
-
-        expect(getSectionTitles()).toEqual(['2 years ago']);
     });
 });
 
