@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test } from './fixtures';
+import { applyColorScheme, expect, test } from './fixtures';
 import { openScreenState, screenStates } from './states';
 
 async function findSevereViolations(page) {
@@ -14,7 +14,7 @@ for (const state of screenStates) {
         await openScreenState(page, state);
 
         for (const colorScheme of ['light', 'dark']) {
-            await page.emulateMedia({ colorScheme });
+            await applyColorScheme(page, colorScheme);
             await expect.poll(() => findSevereViolations(page), { timeout: 15_000 }).toEqual([]);
         }
     });

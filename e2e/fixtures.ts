@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { palettes } from '../theme/colors';
 
 export { expect };
 
@@ -32,6 +33,20 @@ export async function pressButton(page, name) {
 export async function openDrawerScreen(page, name) {
     await pressButton(page, 'Open menu');
     await page.getByRole('link', { name, exact: true }).click();
+}
+
+/** Resolves once the app has rendered in `colorScheme`. */
+export async function applyColorScheme(page, colorScheme) {
+    const rootThemeScope = page.locator('[style*="--color-background"]').first();
+    const { background } = palettes[colorScheme];
+    // The app can miss a change that arrives during a render, so each attempt makes a new one.
+    await expect(async () => {
+        await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        await page.emulateMedia({ colorScheme });
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        await expect(rootThemeScope).toHaveCSS('--color-background', background, { timeout: 3000 });
+    }).toPass();
 }
 
 /** Changes the fake device while the app runs. */

@@ -1,4 +1,4 @@
-import { test } from './fixtures';
+import { applyColorScheme, test } from './fixtures';
 import { openScreenState, screenStates } from './states';
 
 const LAYOUT_DURATION_MS = 400;
@@ -25,7 +25,7 @@ for (const state of screenStates) {
         for (const device of DEVICES) {
             await emulateDevice(page, device);
             for (const colorScheme of ['light', 'dark']) {
-                await page.emulateMedia({ colorScheme });
+                await applyColorScheme(page, colorScheme);
                 await page.waitForTimeout(LAYOUT_DURATION_MS);
                 await page.screenshot({
                     path: `screenshots/${state.name}.${device.name}.${colorScheme}.png`,

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { App } from '@/app/app';
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
@@ -9,6 +9,8 @@ import { openTestDatabase } from './test-database';
 const appStateListeners = new Set();
 
 afterEach(() => {
+    // Unmounting starts react-query's cache timers, which must be fake ones.
+    cleanup();
     jest.clearAllTimers();
     jest.useRealTimers();
 });
