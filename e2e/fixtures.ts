@@ -3,6 +3,9 @@ import { palettes } from '../theme/colors';
 
 export { expect };
 
+// Chromium logs the requests that tests make fail, and Reanimated logs that motion is reduced.
+const EXPECTED_NOTICE_PATTERN = /^(Failed to load resource|\[Reanimated\] Reduced motion setting)/;
+
 /** Fails each test during which the page throws or logs a warning. */
 export const test = baseTest.extend({
     page: async ({ page }, use) => {
@@ -10,8 +13,7 @@ export const test = baseTest.extend({
         page.on('pageerror', (error) => errorMessages.push(error.message));
         page.on('console', (message) => {
             const isProblem = message.type() === 'warning' || message.type() === 'error';
-            // Chromium logs each failed request, and several tests make requests fail.
-            if (isProblem && !message.text().startsWith('Failed to load resource')) {
+            if (isProblem && !EXPECTED_NOTICE_PATTERN.test(message.text())) {
                 errorMessages.push(message.text());
             }
         });
