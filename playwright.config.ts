@@ -9,7 +9,7 @@ export default defineConfig({
     timeout: 120_000,
     expect: { timeout: 20_000 },
     fullyParallel: true,
-    workers: 2,
+    workers: '75%',
     reporter: 'list',
     projects: [
         { name: 'flows', testDir: 'e2e', testMatch: '*.spec.ts' },
