@@ -15,7 +15,9 @@ function checkBundle(platform: string): void {
     const bundlePath: string = readJson('metadata.json').fileMetadata[platform].bundle;
     const sources: string[] = readJson(`${bundlePath}.map`).sources;
     const { size } = statSync(path.join(EXPORT_DIRECTORY, bundlePath));
-    console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB, ${sources.length} modules`);
+    console.log(
+        `${platform}: ${(size / 1e6).toFixed(2)} MB, target at most ${MAX_BUNDLE_BYTES / 1e6} MB`
+    );
 
     assert.ok(sources.includes('/index.ts'), `The ${platform} source map does not list /index.ts`);
     const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
