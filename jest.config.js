@@ -38,6 +38,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
     testTimeout: 60_000,
+    // Without a limit, Jest has to force long-running workers to exit on Node 24.
+    workerIdleMemoryLimit: '1GB',
     projects: [
         createPhoneProject('ios'),
         createPhoneProject('android'),
