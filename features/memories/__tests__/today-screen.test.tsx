@@ -85,7 +85,7 @@ describe('refresh', () => {
         device.getState().assets.push(...buildAssets('2026-01-10', 1));
         await returnToForeground();
 
-        expect(getSectionTitles()).toContain('1 year ago');
+        expect(getSectionTitles()).toEqual(['1 year ago', '2 years ago']);
     });
 
     test('a deleted asset is dropped without a message', async () => {
